@@ -1,0 +1,102 @@
+import type { MarkerFacts } from '../marker';
+
+export const HORMONES: MarkerFacts[] = [
+  {
+    code: 'testosterone',
+    name: 'Testosterone',
+    shortName: 'Testosterone',
+    description: 'A hormone behind muscle, mood and sex drive.',
+    explanation:
+      'Everyone makes testosterone, and it peaks in the morning. The range follows sex at birth, so it may not fit if you use gender-affirming hormones.',
+    meaning: {
+      low: 'Poor sleep, illness, a meal or a late sample can all lower it. A GP will want a second, fasting morning sample before drawing conclusions.',
+      normal:
+        'Your level is in range. For men, 12 or less is borderline and worth repeating if you have symptoms.',
+      high: 'Hormone products, even a trace of gel on a finger, can raise it. In women it can go with irregular periods or acne. A GP can confirm it.',
+    },
+    unit: 'nmol/L',
+    decimals: 1,
+    range: { female: { refLow: null, refHigh: 1.9 }, male: { refLow: 8, refHigh: 32 } },
+    bands: [
+      { code: 'low', wording: 'Low', upTo: 7.9, sex: 'male' },
+      { code: 'borderline', wording: 'Borderline', upTo: 12, sex: 'male' },
+      { code: 'deficiency_unlikely', wording: 'Not low', upTo: null, sex: 'male' },
+    ],
+    pricePence: 2900,
+    tube: 'serum',
+    preparation: ['morning', 'fast', 'no_biotin', 'when_well', 'no_hormone_gel'],
+    inputs: [],
+    referenceChange: { risePct: 36.9, fallPct: -27, sex: 'male' },
+    minRetestDays: 28,
+  },
+  {
+    code: 'shbg',
+    name: 'Sex hormone-binding globulin (SHBG)',
+    shortName: 'SHBG',
+    description: 'A protein that controls how much testosterone is free to act.',
+    explanation:
+      'SHBG holds on to sex hormones in the blood. The more you have, the less testosterone is free for your body to use.',
+    meaning: {
+      low: 'More of your testosterone is free to act. Low SHBG can go with raised blood sugar or a slow thyroid.',
+      normal:
+        'You have the usual amount, so your testosterone result is a fair guide to what your body can use.',
+      high: 'Less of your testosterone is free to act. Age, oestrogen tablets and a fast thyroid can all raise SHBG.',
+    },
+    unit: 'nmol/L',
+    decimals: 0,
+    range: { female: { refLow: 26, refHigh: 148 }, male: { refLow: 17, refHigh: 78 } },
+    bands: [],
+    pricePence: 1500,
+    tube: 'serum',
+    preparation: ['no_biotin'],
+    inputs: [],
+    referenceChange: { risePct: 35.2, fallPct: -26.1 },
+    minRetestDays: 28,
+  },
+  {
+    code: 'fai',
+    name: 'Free androgen index',
+    shortName: 'Free androgen index',
+    description: 'An estimate of active testosterone, most useful for women.',
+    explanation:
+      'We compare your testosterone with your SHBG to estimate how much is active. For men, free testosterone is the better guide.',
+    meaning: {
+      low: 'Less testosterone may be active than usual. Free testosterone gives a more reliable picture in men.',
+      normal: 'Your testosterone and SHBG are in the usual balance.',
+      high: 'More testosterone may be active than usual. In women this can go with irregular periods, acne or extra hair, which a GP can look into.',
+    },
+    unit: '%',
+    decimals: 1,
+    range: { female: { refLow: null, refHigh: 7.1 }, male: { refLow: 24, refHigh: 104 } },
+    bands: [],
+    pricePence: 0,
+    tube: 'serum',
+    preparation: ['morning', 'fast', 'no_biotin', 'when_well', 'no_hormone_gel'],
+    inputs: ['testosterone', 'shbg'],
+    referenceChange: { risePct: 46.8, fallPct: -31.9 },
+    minRetestDays: 28,
+  },
+  {
+    code: 'free_testosterone',
+    name: 'Free testosterone (calculated)',
+    shortName: 'Free testosterone',
+    description: 'The testosterone that your body can use straight away.',
+    explanation:
+      'Most testosterone is bound to proteins. We work out the small free share from your testosterone, SHBG and albumin.',
+    meaning: {
+      low: 'Less is available than usual, even if your total is in range. Repeat it on a fasting morning sample, and see a GP if you have symptoms.',
+      normal: 'The amount available to your body is as expected.',
+      high: 'More is available than usual. Low SHBG or hormone products can cause this, and a GP can confirm it.',
+    },
+    unit: 'nmol/L',
+    decimals: 3,
+    range: { female: { refLow: null, refHigh: 0.037 }, male: { refLow: 0.225, refHigh: 0.62 } },
+    bands: [],
+    pricePence: 0,
+    tube: 'serum',
+    preparation: ['morning', 'fast', 'no_biotin', 'when_well', 'no_hormone_gel'],
+    inputs: ['testosterone', 'shbg', 'albumin'],
+    referenceChange: { risePct: 43.4, fallPct: -30.3, sex: 'male' },
+    minRetestDays: 28,
+  },
+];

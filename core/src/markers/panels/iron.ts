@@ -1,0 +1,103 @@
+import type { MarkerFacts } from '../marker';
+
+export const IRON: MarkerFacts[] = [
+  {
+    code: 'ferritin',
+    name: 'Ferritin',
+    shortName: 'Ferritin',
+    description: 'How much iron your body has in store.',
+    explanation:
+      'Ferritin is the protein that stores iron. It is the first result to fall when iron runs short, and it also rises with inflammation.',
+    meaning: {
+      low: 'Your iron stores are low, which can leave you tired or breathless. A GP can check your blood count and look for the reason.',
+      normal:
+        'Your iron stores look adequate, though a recent illness can make them seem higher than they are.',
+      high: 'Inflammation, alcohol and liver strain are common reasons, and sometimes the body stores too much iron. A GP can tell them apart.',
+    },
+    unit: 'µg/L',
+    decimals: 0,
+    range: { female: { refLow: 30, refHigh: 200 }, male: { refLow: 30, refHigh: 300 } },
+    bands: [
+      { code: 'depleted', wording: 'Very low stores', upTo: 14 },
+      { code: 'low', wording: 'Low stores', upTo: 29 },
+      { code: 'not_low', wording: 'Stores not low', upTo: 1000 },
+      { code: 'very_high', wording: 'Very high', upTo: null },
+    ],
+    pricePence: 1900,
+    tube: 'serum',
+    preparation: ['when_well', 'no_biotin'],
+    inputs: [],
+    referenceChange: { risePct: 46.2, fallPct: -31.6 },
+    minRetestDays: 56,
+  },
+  {
+    code: 'iron',
+    name: 'Iron',
+    shortName: 'Iron',
+    description: 'The iron moving through your blood right now.',
+    explanation:
+      'This is iron on its way to where it is needed. It swings from hour to hour, so ferritin is a better guide to your stores.',
+    meaning: {
+      low: 'One low reading says little, as time of day and illness both affect it. Read it with ferritin.',
+      normal:
+        'The iron in your blood was in range when you took the sample. Ferritin shows how much is in store.',
+      high: 'Iron taken shortly before the sample can cause this. Otherwise it needs a fasting repeat, with ferritin.',
+    },
+    unit: 'µmol/L',
+    decimals: 1,
+    range: { female: { refLow: 9, refHigh: 30.4 }, male: { refLow: 11.6, refHigh: 31.3 } },
+    bands: [],
+    pricePence: 800,
+    tube: 'serum',
+    preparation: ['morning', 'fast', 'before_iron_dose'],
+    inputs: [],
+    referenceChange: { risePct: 115.1, fallPct: -53.5 },
+    minRetestDays: 28,
+  },
+  {
+    code: 'tibc',
+    name: 'Total iron-binding capacity (TIBC)',
+    shortName: 'Iron-binding capacity',
+    description: 'How much iron your blood has room to carry.',
+    explanation:
+      'Iron travels on a protein called transferrin. This test shows how much iron that protein could hold if it were full.',
+    meaning: {
+      low: 'This can go with inflammation, liver strain or plentiful iron. Your other iron results help to explain it.',
+      normal: 'Your blood has the usual room for carrying iron.',
+      high: 'The body makes more room when iron is short. Pregnancy and the contraceptive pill raise it too.',
+    },
+    unit: 'µmol/L',
+    decimals: 0,
+    range: { refLow: 45, refHigh: 76 },
+    bands: [],
+    pricePence: 800,
+    tube: 'serum',
+    preparation: ['morning', 'fast', 'before_iron_dose'],
+    inputs: [],
+    referenceChange: { risePct: 15.7, fallPct: -13.5 },
+    minRetestDays: 56,
+  },
+  {
+    code: 'transferrin_saturation',
+    name: 'Transferrin saturation',
+    shortName: 'Transferrin saturation',
+    description: 'How full your blood’s iron carriers are.',
+    explanation:
+      'We divide your iron by your iron-binding capacity to see what share of the room is in use.',
+    meaning: {
+      low: 'Little iron was on the move when you took the sample. It varies a lot, so read it with ferritin.',
+      normal: 'Your iron carriers are as full as we would expect.',
+      high: 'Your iron carriers are unusually full. If a fasting repeat agrees, a GP can check whether you store too much iron.',
+    },
+    unit: '%',
+    decimals: 0,
+    range: { female: { refLow: 16, refHigh: 45 }, male: { refLow: 16, refHigh: 50 } },
+    bands: [],
+    pricePence: 0,
+    tube: 'serum',
+    preparation: ['morning', 'fast', 'before_iron_dose'],
+    inputs: ['iron', 'tibc'],
+    referenceChange: { risePct: 105.9, fallPct: -51.4 },
+    minRetestDays: 28,
+  },
+];
