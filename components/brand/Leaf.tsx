@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { G, Path } from 'react-native-svg';
+import { LEAFLET, LEAFLET_PLACES, STEM } from './sprigShapes';
+
+/** A rowan leaf, for use inside an Svg. Its stem ends at (50, 64). */
+export function Leaf({ color, transform }: { color: string; transform?: string }): ReactNode {
+  return (
+    <G fill={color} transform={transform}>
+      <Path d={STEM} />
+      {LEAFLET_PLACES.map((place) => (
+        <Path key={place} d={LEAFLET} transform={place} />
+      ))}
+    </G>
+  );
+}

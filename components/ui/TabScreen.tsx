@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dockClearance } from '@/components/navigation/TabDock';
+import { MASTHEAD_HEIGHT, Masthead } from '@/components/navigation/Masthead';
+import { useScrollDistance } from '@/hooks/useScrollDistance';
+import { useTheme } from '@/hooks/useTheme';
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
+
+interface Props<Item> extends ScrollBodyProps<Item> {
+  title: string;
+  /** Beside the title: the inbox bell. */
+  right?: ReactNode;
+}
+
+/** One of the five tabs. Its content scrolls under the title and ends clear of the tab bar. */
+export function TabScreen<Item>({ title, right, ...body }: Props<Item>): ReactNode {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const { scrolled, onScroll } = useScrollDistance();
+  const covered = { top: top + MASTHEAD_HEIGHT, bottom: dockClearance(bottom) };
+  return (
+    <KeyboardSafeView style={{ backgroundColor: colors.background }}>
+      <Masthead title={title} right={right} scrolled={scrolled} />
+      <ScrollBody covered={covered} onScroll={onScroll} {...body} />
+    </KeyboardSafeView>
+  );
+}
