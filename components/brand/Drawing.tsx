@@ -1,7 +1,7 @@
+import { PAINTS } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
-import { PAINTS } from '@/constants/artwork';
 import { useTheme } from '@/hooks/useTheme';
 import { SUBJECTS } from './subjects';
 

@@ -1,6 +1,6 @@
+import { DROP, DROP_GLINT } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
-import { DROP, DROP_GLINT } from './sprigShapes';
 
 /** The berry-red drop, for use inside an Svg. It hangs from the origin, 24 wide and 34 tall. */
 export function Drop({ color, transform }: { color: string; transform: string }): ReactNode {

@@ -1,6 +1,6 @@
+import { LEAFLET, LEAFLET_PLACES, STEM } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
-import { LEAFLET, LEAFLET_PLACES, STEM } from './sprigShapes';
 
 /** A rowan leaf, for use inside an Svg. Its stem ends at (50, 64). */
 export function Leaf({ color, transform }: { color: string; transform?: string }): ReactNode {

@@ -1,12 +1,11 @@
+import { DROP_PLACE, PAINTS } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { PAINTS } from '@/constants/artwork';
 import { useTheme } from '@/hooks/useTheme';
 import { Drop } from './Drop';
 import { Leaf } from './Leaf';
-import { DROP_PLACE } from './sprigShapes';
 
 interface Props {
   size?: number;

@@ -1,9 +1,8 @@
+import { DROP_PLACE, type Paints } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import type { Paints } from '@/constants/artwork';
 import { Drop } from './Drop';
 import { Leaf } from './Leaf';
-import { DROP_PLACE } from './sprigShapes';
 
 /** Plants a leaf with the foot of its stem at a point. */
 const growingFrom = (x: number, y: number, angle: number, scale = 0.85): string =>

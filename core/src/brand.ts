@@ -1,4 +1,4 @@
-/** The logo's geometry on a 100 by 100 square. The app's icons are rendered from it too. */
+// The logo, as SVG paths and transforms on a 100 by 100 square.
 
 /** One leaflet, growing upwards from the origin. */
 export const LEAFLET = 'M0 0C-8.5-7-8.5-20 0-30C8.5-20 8.5-7 0 0Z';
@@ -24,3 +24,25 @@ export const DROP_GLINT = 'M-7 22A7 7 0 0 0-2 28.7';
 
 /** The drop hangs from the stem, where the berries would. */
 export const DROP_PLACE = 'translate(50 65)';
+
+/** The paints of the logo and drawings. They are the brand's, so they never follow the accent. */
+export const PAINTS = {
+  light: {
+    halo: '#E3F1E8',
+    paper: '#FFFFFF',
+    line: '#C3D6CB',
+    leaf: '#1B6B45',
+    youngLeaf: '#7DBF98',
+    berry: '#CE2B3F',
+  },
+  dark: {
+    halo: '#1A2B23',
+    paper: '#2F3A36',
+    line: '#53665D',
+    leaf: '#74D3A0',
+    youngLeaf: '#3E8660',
+    berry: '#EE5566',
+  },
+};
+
+export type Paints = typeof PAINTS.light;
