@@ -13,7 +13,7 @@ const phone = z
   .overwrite((typed) => typed.replace(/(\+44\s*)\(0\)/, '$1').replace(/[\s().\p{Pd}\p{Cf}]/gu, ''))
   .regex(/^(0\d{9,10}|(\+|00)[1-9]\d{7,14})$/, PHONE);
 
-export const profileInputSchema = z.object({
+export const profileDetailsSchema = z.object({
   name: line(100, 'Enter your name.'),
   phone,
   dob: calendarDate,
@@ -27,11 +27,14 @@ export const profileInputSchema = z.object({
     .array(z.enum(GOALS))
     .max(50)
     .overwrite((goals) => [...new Set(goals)]),
+});
+export type ProfileDetails = z.infer<typeof profileDetailsSchema>;
+
+export const profileInputSchema = profileDetailsSchema.extend({
   consent: z.literal(true, 'Rowan needs your consent to handle your health data.'),
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 
-export type ProfileDetails = Omit<ProfileInput, 'consent'>;
 export type Sex = ProfileDetails['sexAtBirth'];
 
 export interface Profile extends ProfileDetails {

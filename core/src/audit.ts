@@ -1,0 +1,16 @@
+/** Everything that staff are audited for, as the audit trail and the customer read it. */
+export const AUDIT_ACTIONS = {
+  result_viewed: 'Opened a result for review',
+  contact_recorded: 'Recorded a call about a result',
+  result_released: 'Released a result',
+
+  lab_message_viewed: 'Looked at a held lab message',
+  lab_message_rerun: 'Ran a lab message again',
+
+  booking_checked_in: 'Checked in a clinic booking',
+
+  staff_added: 'Added a member of staff',
+  staff_changed: 'Changed a member of staff',
+} as const;
+
+export type AuditAction = keyof typeof AUDIT_ACTIONS;
