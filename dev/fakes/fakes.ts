@@ -1,0 +1,18 @@
+import { Mailbox } from './mailbox';
+import { MovableClock } from './movable-clock';
+
+/** The server's outside world. Instances that share a database should share one of these. */
+export interface Fakes {
+  clock: MovableClock;
+  mailbox: Mailbox;
+  smtpUrl: string;
+}
+
+export async function startFakes(): Promise<Fakes> {
+  const mailbox = new Mailbox();
+  return {
+    clock: new MovableClock(),
+    mailbox,
+    smtpUrl: await mailbox.open(),
+  };
+}

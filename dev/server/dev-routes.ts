@@ -1,0 +1,50 @@
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { instant } from '@rowan/core/fields';
+import { PARTNER_ROLES, STAFF_ROLES } from '@rowan/core/roles';
+import { Database } from '@rowan/server/database/database';
+import { notFound } from '@rowan/server/http/api-error';
+import { parseInput } from '@rowan/server/http/validation';
+import { Jobs } from '@rowan/server/jobs/jobs';
+import type { RouteShorthandOptions } from 'fastify';
+import { z } from 'zod';
+import type { Fakes } from '../fakes/fakes';
+import { sampleToken } from './sample-tokens';
+
+const LOOPBACK = /^(::1|(::ffff:)?127\..+)$/;
+
+/** The dev server listens on the network for phones, but these routes are for this machine alone. */
+export const LOOPBACK_ONLY: RouteShorthandOptions = {
+  config: { allowed: 'anyone' },
+  onRequest: async (request) => {
+    if (!LOOPBACK.test(request.socket.remoteAddress ?? '')) throw notFound('address');
+  },
+};
+
+const mailQuery = z.object({ to: z.string().optional() });
+const clockMove = z.object({ now: instant });
+const tokenRequest = z.object({ role: z.enum([...STAFF_ROLES, ...PARTNER_ROLES]) });
+
+export function addDevRoutes(app: NestFastifyApplication, { clock, mailbox }: Fakes): void {
+  const fastify = app.getHttpAdapter().getInstance();
+
+  fastify.get('/dev/mail', LOOPBACK_ONLY, async ({ query }) =>
+    mailbox.read(parseInput(mailQuery, query).to),
+  );
+
+  fastify.get('/dev/clock', LOOPBACK_ONLY, async () => ({ now: clock.now() }));
+
+  fastify.post('/dev/clock', LOOPBACK_ONLY, async ({ body }) => {
+    clock.moveTo(new Date(parseInput(clockMove, body).now));
+    await app.get(Jobs).runDue();
+    return { now: clock.now() };
+  });
+
+  fastify.post('/dev/jobs', LOOPBACK_ONLY, async () => {
+    await app.get(Jobs).runDue();
+    return { now: clock.now() };
+  });
+
+  fastify.post('/dev/token', LOOPBACK_ONLY, async ({ body }) => ({
+    token: await sampleToken(app.get(Database), parseInput(tokenRequest, body).role),
+  }));
+}

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { AccessService } from './access/access.service';
+import { HealthController } from './health/health.controller';
+import { ProfileModule } from './profile/profile.module';
+import { SignInModule } from './sign-in/sign-in.module';
+import { SyncModule } from './sync/sync.module';
+
+@Module({
+  imports: [SignInModule, ProfileModule, SyncModule],
+  controllers: [HealthController],
+  providers: [AccessService],
+})
+export class AppModule {}

@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { testServer } from '../../test/test-server';
+import { Jobs } from './jobs';
+
+const { app, db, logLines } = await testServer();
+const jobs = app.get(Jobs);
+
+function recordingJob(name) {
+  const done = [];
+  return { done, job: jobs.define(name, async (id) => void done.push(id)) };
+}
+
+test('a job queued twice for one record runs once', async () => {
+  const { job, done } = recordingJob('queued_twice');
+  await job.add(db, ['a', 'b']);
+  await job.add(db, ['a']);
+  await jobs.runDue();
+  expect(done.sort()).toEqual(['a', 'b']);
+});
+
+test('a job is dropped with the transaction that queued it', async () => {
+  const { job, done } = recordingJob('rolled_back');
+  await db.transaction((tx) => job.add(tx, ['a']).then(() => tx.rollback())).catch(() => {});
+  await jobs.runDue();
+  expect(done).toEqual([]);
+});
+
+test('a failed job is tried again until it succeeds', async () => {
+  let tries = 0;
+  const job = jobs.define('fails_once', async () => {
+    if (++tries === 1) throw new Error('Not this time');
+  });
+  await job.add(db, ['a']);
+  for (let run = 0; run < 3; run++) await jobs.runDue();
+  expect(tries).toBe(2);
+});
+
+test("a failed query's values stay out of the log", async () => {
+  const job = jobs.define(
+    'bad_query',
+    async () => void (await db.execute(sql`select ${'vitamin_d'}::int`)),
+  );
+  await job.add(db, ['a']);
+  await jobs.runDue();
+  expect(logLines.find((line) => line.includes('SQLSTATE 22P02'))).not.toContain('vitamin_d');
+});
+
+test('a worker takes a job without being asked', async () => {
+  const { job, done } = recordingJob('in_background');
+  await jobs.start();
+  await job.add(db, ['a']);
+  await expect.poll(() => done, { timeout: 20_000 }).toEqual(['a']);
+});

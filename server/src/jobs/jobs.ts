@@ -1,0 +1,124 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  runOnce,
+  type TaskList,
+} from 'graphile-worker';
+import type { Pool } from 'pg';
+import { createPool, Database, type Executor } from '../database/database';
+import { Log, withoutQueryValues } from '../platform/log';
+import { Settings } from '../platform/settings';
+
+const CONCURRENT_JOBS = 4;
+
+/** A job carries only the id of the record to work on, so the queue holds no personal data. */
+export interface Job {
+  /** Queues the job once for each id. In a transaction, it is queued only if that commits. */
+  add(db: Executor, ids: string[]): Promise<void>;
+}
+
+/**
+ * Work on the PostgreSQL queue. Nothing is queued for a later date: a sweep compares the records
+ * with the Clock each minute, so a changed date needs no job to be found and moved.
+ */
+@Injectable()
+export class Jobs {
+  private readonly tasks: TaskList = {};
+  private readonly sweeps = new Map<string, Job>();
+  private readonly pool: Pool;
+  private runner?: Runner;
+
+  constructor(
+    settings: Settings,
+    private readonly db: Database,
+    private readonly log: Log,
+  ) {
+    this.pool = createPool(settings.databaseUrl, log, CONCURRENT_JOBS);
+  }
+
+  /** `work` is retried if it throws, and may run twice for one id, even at the same time. */
+  define(name: string, work: (id: string) => Promise<void>): Job {
+    this.tasks[name] = (payload) =>
+      work((payload as { id: string }).id).catch((error: unknown) => {
+        throw withoutQueryValues(error);
+      });
+    return {
+      async add(db, ids) {
+        await db.execute(sql`
+          select from graphile_worker.add_jobs(array(
+            select json_populate_record(null::graphile_worker.job_spec, json_build_object(
+              'identifier', ${name}::text,
+              'payload', json_build_object('id', id),
+              'job_key', ${name}::text || ':' || id))
+            from unnest(${sql.param([...new Set(ids)])}::text[]) as id
+          ), job_key_preserve_run_at => true)`);
+      },
+    };
+  }
+
+  everyMinute(name: string, sweep: () => Promise<void>): void {
+    this.sweeps.set(name, this.define(name, sweep));
+  }
+
+  /** Makes this instance a worker. */
+  async start(): Promise<void> {
+    const schedule = [...this.sweeps.keys()].map((task) => ({
+      task,
+      match: '* * * * *',
+      options: { backfillPeriod: 0, jobKey: `${task}:all` },
+    }));
+    this.runner = await run({ ...this.options(), parsedCronItems: parseCronItems(schedule) });
+  }
+
+  async stop(): Promise<void> {
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+
+  /** Runs every sweep and every queued job now, failed ones too, and waits for them. */
+  async runDue(): Promise<void> {
+    await this.db.execute(sql`
+      select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`);
+    await this.drain();
+    for (const sweep of this.sweeps.values()) {
+      await sweep.add(this.db, ['all']);
+      await this.drain();
+    }
+  }
+
+  private async drain(): Promise<void> {
+    await runOnce(this.options());
+    while (await this.isBusy()) {
+      await sleep(5);
+      await runOnce(this.options());
+    }
+  }
+
+  /** A lock held for longer than any job takes belongs to a worker that died. */
+  private async isBusy(): Promise<boolean> {
+    const { rowCount } = await this.pool.query(
+      `select from graphile_worker.jobs
+       where attempts = 0 or locked_at > now() - interval '20 seconds' limit 1`,
+    );
+    return rowCount === 1;
+  }
+
+  private options(): RunnerOptions {
+    const logger = new Logger(() => (level, message) => {
+      if (level === 'error' || level === 'warning') this.log.warn(message);
+    });
+    return {
+      pgPool: this.pool,
+      taskList: this.tasks,
+      concurrency: CONCURRENT_JOBS,
+      noHandleSignals: true,
+      logger,
+    };
+  }
+}

@@ -1,0 +1,33 @@
+import { Injectable } from '@nestjs/common';
+import { createTransport, type Transporter } from 'nodemailer';
+import { Settings } from './settings';
+
+// Shorter than the ten seconds that the phone waits, so that it hears why a code was not sent.
+const SMTP_TIMEOUT_MS = 8_000;
+
+export interface Email {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+@Injectable()
+export class Mailer {
+  private readonly transport: Transporter;
+
+  constructor(settings: Settings) {
+    this.transport = createTransport(
+      {
+        url: settings.smtpUrl,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+      },
+      { from: settings.mailFrom },
+    );
+  }
+
+  async send(email: Email): Promise<void> {
+    await this.transport.sendMail(email);
+  }
+}

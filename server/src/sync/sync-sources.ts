@@ -1,0 +1,26 @@
+import type { SyncArea } from '@rowan/core/sync';
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import * as tables from '../database/schema';
+
+const rowsOwnedBy = (owner: AnyPgColumn): SQL =>
+  sql`${owner.table} where ${eq(owner, sql.placeholder('userId'))}`;
+
+/** The rows that each area's answer is made from. A change to any of them gives a new version. */
+export const SYNC_SOURCES: Record<SyncArea, SQL[]> = {
+  account: [rowsOwnedBy(tables.users.id)],
+
+  profile: [rowsOwnedBy(tables.profiles.userId)],
+
+  subscription: [rowsOwnedBy(tables.subscriptions.userId)],
+
+  kits: [rowsOwnedBy(tables.kits.userId)],
+
+  results: [rowsOwnedBy(tables.resultSets.userId)],
+
+  plans: [],
+
+  content: [rowsOwnedBy(tables.profiles.userId), rowsOwnedBy(tables.resultSets.userId)],
+
+  inbox: [],
+};
