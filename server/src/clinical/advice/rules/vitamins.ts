@@ -1,0 +1,92 @@
+import { all, any, not, value } from '../conditions';
+import type { Rule } from '../rule';
+import { b12Doubtful, darkMonths } from '../terms';
+
+const b12VeryLow = any(value('active_b12', '<', 25), value('total_b12', '<', 180));
+
+export const VITAMINS_RULES: Rule[] = [
+  {
+    id: 'R11',
+    when: value('vitamin_d', '<', 25),
+    about: ['vitamin_d'],
+    says: 'Your vitamin D is very low. This can be put right, and a GP can tell you whether you need treatment.',
+    gp: 'soon',
+    actions: ['vitd_supp', 'vitd_food'],
+    source: 'LAB-EXETER-D',
+    status: 'checked',
+  },
+  {
+    id: 'R12',
+    when: all(value('vitamin_d', '>=', 25), value('vitamin_d', '<', 50)),
+    about: ['vitamin_d'],
+    says: 'Your vitamin D is below the level that keeps bones and muscles at their best.',
+    followUp: 'Check it again in 3 to 6 months.',
+    gp: 'none',
+    actions: ['vitd_supp', 'vitd_food', 'outdoors'],
+    source: 'LAB-EXETER-D',
+    status: 'checked',
+  },
+  {
+    id: 'R13',
+    when: all(value('vitamin_d', '>=', 50), darkMonths),
+    about: ['vitamin_d'],
+    says: 'Between October and March the UK sun is too weak for your skin to make much vitamin D, so levels tend to drift down.',
+    gp: 'none',
+    actions: ['vitd_supp'],
+    source: 'NHS-VITD',
+    status: 'checked',
+  },
+  {
+    id: 'R14',
+    when: value('vitamin_d', '>', 125),
+    about: ['vitamin_d'],
+    says: 'You have more than enough vitamin D. If it is in any product that you use, go over that with a pharmacist or GP.',
+    gp: 'none',
+    source: 'NIH-VITD',
+    status: 'unchecked',
+  },
+  {
+    id: 'R15',
+    when: b12VeryLow,
+    about: ['active_b12', 'total_b12'],
+    says: 'Your vitamin B12 is at a level that a GP should look into, because your nerves and blood depend on it.',
+    warning:
+      'If you have numbness, unsteadiness or changes to your sight, call NHS 111 straight away.',
+    gp: 'soon',
+    actions: ['b12_food'],
+    source: 'NICE-NG239',
+    status: 'checked',
+  },
+  {
+    id: 'R16',
+    when: all(b12Doubtful, not(b12VeryLow)),
+    about: ['active_b12', 'total_b12'],
+    says: 'Your vitamin B12 is borderline, so this test cannot rule a shortage in or out.',
+    warning: 'Tell a GP if you have tingling, memory problems or lasting tiredness.',
+    gp: 'none',
+    actions: ['b12_food'],
+    source: 'NICE-NG239',
+    status: 'checked',
+  },
+  {
+    id: 'R17',
+    when: value('folate', '<', 3),
+    about: ['folate'],
+    says: 'Your folate is very low. Before anything is done about it, a GP should look at your B12 and your blood count.',
+    gp: 'soon',
+    actions: ['folate_food'],
+    source: 'BSH-FOLATE',
+    status: 'unchecked',
+  },
+  {
+    id: 'R18',
+    when: all(value('folate', '>=', 3), value('folate', '<=', 4.5)),
+    about: ['folate'],
+    says: 'Your folate is lower than is ideal, which most often comes down to what you eat.',
+    followUp: 'Check it again in 3 months, together with B12.',
+    gp: 'none',
+    actions: ['folate_food', 'folic_supp'],
+    source: 'BSH-FOLATE',
+    status: 'unchecked',
+  },
+];
