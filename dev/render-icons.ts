@@ -3,6 +3,7 @@ import {
   DROP,
   DROP_GLINT,
   DROP_PLACE,
+  LEAF_PLACE,
   LEAFLET,
   LEAFLET_PLACES,
   PAINTS,
@@ -37,7 +38,7 @@ function logoSvg({ scale, leaf, berry, ground = 'none' }: Picture): string {
   return `
     <svg viewBox="-50 -50 100 100" style="position: fixed; inset: 0; background: ${ground}">
       <g transform="scale(${scale}) translate(-50 -50)">
-        <g fill="${leaf}"><path d="${STEM}"/>${leaflets.join('')}</g>
+        <g fill="${leaf}" transform="${LEAF_PLACE}"><path d="${STEM}"/>${leaflets.join('')}</g>
         <g transform="${DROP_PLACE}">
           <path d="${DROP}" fill="${berry}"/>
           <path d="${DROP_GLINT}" fill="none" stroke="#fffb" stroke-width="2" stroke-linecap="round"/>

@@ -2,8 +2,8 @@ import { LEAFLET, LEAFLET_PLACES, STEM } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 
-/** A rowan leaf, for use inside an Svg. Its stem ends at (50, 64). */
-export function Leaf({ color, transform }: { color: string; transform?: string }): ReactNode {
+/** A rowan leaf, for use inside an Svg. Place it with `growingFrom`. */
+export function Leaf({ color, transform }: { color: string; transform: string }): ReactNode {
   return (
     <G fill={color} transform={transform}>
       <Path d={STEM} />

@@ -1,4 +1,4 @@
-import { DROP_PLACE, PAINTS } from '@rowan/core/brand';
+import { DROP_PLACE, LEAF_PLACE, PAINTS } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 import { Row } from '@/components/ui/Row';
@@ -17,7 +17,7 @@ export function Logo({ size = 40, withName }: Props): ReactNode {
   return (
     <Row accessible role="img" aria-label="Rowan">
       <Svg width={size * 0.7} height={size} viewBox="15 0 70 100">
-        <Leaf color={paints.leaf} />
+        <Leaf color={paints.leaf} transform={LEAF_PLACE} />
         <Drop color={paints.berry} transform={DROP_PLACE} />
       </Svg>
       {withName && (

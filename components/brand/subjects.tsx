@@ -1,12 +1,8 @@
-import { DROP_PLACE, type Paints } from '@rowan/core/brand';
+import { DROP_PLACE, growingFrom, LEAF_PLACE, type Paints } from '@rowan/core/brand';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { Drop } from './Drop';
 import { Leaf } from './Leaf';
-
-/** Plants a leaf with the foot of its stem at a point. */
-const growingFrom = (x: number, y: number, angle: number, scale = 0.85): string =>
-  `translate(${x} ${y}) rotate(${angle}) scale(${scale}) translate(-50 -64)`;
 
 function KitBox({ paper, line, leaf, youngLeaf, berry }: Paints): ReactNode {
   return (
@@ -43,12 +39,12 @@ function Sprig({ leaf, youngLeaf, berry }: Paints): ReactNode {
   return (
     <>
       <G transform="translate(41 21) scale(1.18)">
-        <Leaf color={leaf} />
+        <Leaf color={leaf} transform={LEAF_PLACE} />
         <Drop color={berry} transform={DROP_PLACE} />
       </G>
-      <Circle cx={56} cy={112} r={4} fill={youngLeaf} />
-      <Circle cx={152} cy={52} r={3} fill={youngLeaf} />
-      <Circle cx={140} cy={116} r={2.5} fill={berry} />
+      <Circle cx={50} cy={72} r={4} fill={youngLeaf} />
+      <Circle cx={146} cy={98} r={3} fill={youngLeaf} />
+      <Circle cx={124} cy={118} r={2.5} fill={berry} />
     </>
   );
 }

@@ -11,7 +11,7 @@ export function Frost({ color }: { color: string }): ReactNode {
     <>
       {blurs && <BlurView intensity={70} tint={scheme} style={StyleSheet.absoluteFill} />}
       <View
-        style={[StyleSheet.absoluteFill, { backgroundColor: color, opacity: blurs ? 0.72 : 0.97 }]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: color, opacity: blurs ? 0.82 : 0.97 }]}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { StepProgress, type Steps } from '@/components/ui/StepProgress';
 import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE, SPACE, TOUCH_SIZE } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { themedStyles } from '@/hooks/useTheme';
 import { goBack } from './goBack';
 
@@ -21,6 +22,7 @@ export interface ScreenHeaderProps {
   /** For a flow in steps. Each step starts scrolled to its top. */
   progress?: Steps;
   exit?: keyof typeof EXITS | 'none';
+  /** Replaces going back, for the header's button and for Android's own. */
   onExit?: () => void;
   right?: ReactNode;
 }
@@ -29,12 +31,13 @@ export function ScreenHeader({
   title,
   progress,
   exit = 'back',
-  onExit = goBack,
+  onExit,
   right,
   scrolled,
 }: ScreenHeaderProps & { scrolled: SharedValue<number> }): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  useAndroidBack(exit === 'none' ? undefined : onExit);
   const onceScrolled = useAnimatedStyle(() => ({
     opacity: clamp(scrolled.get() / SPACE.md, 0, 1),
   }));
@@ -43,7 +46,9 @@ export function ScreenHeader({
     <View style={{ paddingTop: top }}>
       <Row gap="ms" style={styles.bar}>
         <View style={styles.end}>
-          {exit !== 'none' && <IconButton variant="raised" onPress={onExit} {...EXITS[exit]} />}
+          {exit !== 'none' && (
+            <IconButton variant="raised" onPress={onExit ?? goBack} {...EXITS[exit]} />
+          )}
         </View>
         <Column gap="xs" grow>
           {title ? (

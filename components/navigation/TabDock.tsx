@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ export function dockClearance(bottomInset: number): number {
 export function TabDock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const clearance = dockClearance(insets.bottom);
 
   function open(route: { key: string; name: string }): void {
     // A tab that is already open listens for this, and scrolls to its top.
@@ -28,41 +30,49 @@ export function TabDock({ state, navigation, insets }: BottomTabBarProps): React
   }
 
   return (
-    <View style={[styles.dock, { bottom: dockClearance(insets.bottom) - DOCK_HEIGHT }]}>
-      <View role="tablist" style={styles.glass}>
-        <Frost color={colors.surface} />
-        {TABS.map(({ name, title, icon }) => {
-          const route = state.routes.find((candidate) => candidate.name === name);
-          const selected = route === state.routes[state.index];
-          const ink = selected ? 'accent' : 'muted';
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-label={title}
-              aria-selected={selected}
-              onPress={() => route && open(route)}
-              style={[styles.tab, selected && styles.selected]}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={ink} />
-              <Text
-                variant="captionStrong"
-                color={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                style={styles.title}
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.85]}
+        style={[styles.fade, { height: clearance }]}
+      />
+      <View style={[styles.dock, { bottom: clearance - DOCK_HEIGHT }]}>
+        <View role="tablist" style={styles.glass}>
+          <Frost color={colors.surface} />
+          {TABS.map(({ name, title, icon }) => {
+            const route = state.routes.find((candidate) => candidate.name === name);
+            const selected = route === state.routes[state.index];
+            const ink = selected ? 'accent' : 'muted';
+            return (
+              <Tappable
+                key={name}
+                role="tab"
+                aria-label={title}
+                aria-selected={selected}
+                onPress={() => route && open(route)}
+                style={[styles.tab, selected && styles.selected]}
               >
-                {title}
-              </Text>
-            </Tappable>
-          );
-        })}
+                <Icon name={selected ? icon : `${icon}-outline`} size={24} color={ink} />
+                <Text
+                  variant="captionStrong"
+                  color={ink}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   dock: {
     position: 'absolute',
     left: SPACE.ms,

@@ -25,5 +25,5 @@ export function EmptyState({ drawing, title, message, action }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignSelf: 'center', maxWidth: 360, padding: SPACE.md },
+  state: { flexGrow: 1, alignSelf: 'center', maxWidth: 330, padding: SPACE.md },
 });

@@ -20,7 +20,7 @@ export function FormField<Values extends FieldValues, Output>({
   return (
     <TextField
       ref={field.ref}
-      value={field.value ?? ''}
+      value={String(field.value ?? '')}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       error={fieldState.error?.message}

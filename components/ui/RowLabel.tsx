@@ -1,23 +1,26 @@
 import type { ReactNode } from 'react';
-import type { Ink } from '@/constants/theme';
-import { useLargeText } from '@/hooks/useLargeText';
+import { useWindowDimensions } from 'react-native';
+import { type Ink, SPACE } from '@/constants/theme';
 import { Column } from './Column';
+import { Row } from './Row';
 import { Text } from './Text';
+
+const LEAST_ROOM_FOR_WORDS = 112;
 
 interface Props {
   title: string;
   description?: string;
   color?: Ink;
-  /** Sits at the right, or underneath when text is large. */
+  /** Sits at the right, or underneath when it would squeeze the words. */
   children?: ReactNode;
 }
 
 /** The words of a Choice, ListRow or SwitchRow. */
 export function RowLabel({ title, description, color, children }: Props): ReactNode {
-  const stacked = useLargeText();
+  const flexBasis = LEAST_ROOM_FOR_WORDS * useWindowDimensions().fontScale;
   return (
-    <>
-      <Column gap="xxs" align="flex-start" grow>
+    <Row grow wrap style={{ rowGap: SPACE.xs }}>
+      <Column gap="xxs" style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
@@ -26,13 +29,8 @@ export function RowLabel({ title, description, color, children }: Props): ReactN
             {description}
           </Text>
         ) : null}
-        {stacked && children}
       </Column>
-      {!stacked && children ? (
-        <Column gap="xs" align="flex-end" style={{ maxWidth: '50%' }}>
-          {children}
-        </Column>
-      ) : null}
-    </>
+      {children}
+    </Row>
   );
 }

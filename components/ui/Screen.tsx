@@ -13,7 +13,7 @@ interface Props<Item> extends ScreenHeaderProps, ScrollBodyProps<Item> {
   footer?: ReactNode;
 }
 
-/** A pushed screen, or a modal one. Present modals full screen, or the keyboard's offset is wrong. */
+/** Any screen but a tab. It must fill the window, which a native iOS page sheet does not. */
 export function Screen<Item>({
   footer,
   children,

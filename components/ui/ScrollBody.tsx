@@ -4,6 +4,7 @@ import { type FlatList, type FlatListProps, RefreshControl, StyleSheet } from 'r
 import Animated, { type ScrollHandlerProcessed } from 'react-native-reanimated';
 import { SPACE } from '@/constants/theme';
 import { useBusy } from '@/hooks/useBusy';
+import { useRevealFocusedField } from '@/hooks/useRevealFocusedField';
 import { useTheme } from '@/hooks/useTheme';
 import { Column } from './Column';
 
@@ -33,6 +34,7 @@ export function ScrollBody<Item>({
   const [refreshing, refresh] = useBusy(onRefresh);
   const scroller = useRef<Animated.ScrollView & FlatList<Item>>(null);
   useScrollToTop(scroller);
+  useRevealFocusedField(scroller);
 
   const padding = { paddingTop: covered.top + SPACE.sm, paddingBottom: covered.bottom + SPACE.lg };
   const scrolling = {

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACE } from '@/constants/theme';
+import { useRevealFocusedField } from '@/hooks/useRevealFocusedField';
 import { themedStyles } from '@/hooks/useTheme';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
@@ -23,6 +24,8 @@ export interface SheetProps {
 export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  useRevealFocusedField(scroller);
   const clearOfEdges = { marginTop: top + SPACE.md, paddingBottom: bottom + SPACE.sm };
 
   return (
@@ -35,7 +38,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
       navigationBarTranslucent
     >
       <KeyboardSafeView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <RiseIn distance={160} onAccessibilityEscape={onClose} style={[styles.panel, clearOfEdges]}>
           <Row style={styles.header}>
             <Text role="heading" variant="heading" grow>
@@ -44,6 +47,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
             <IconButton icon="close" variant="raised" label="Close" onPress={onClose} />
           </Row>
           <ScrollView
+            ref={scroller}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
