@@ -1,11 +1,13 @@
 import { Mailbox } from './mailbox';
 import { MovableClock } from './movable-clock';
+import { RecordingPushGateway } from './recording-push-gateway';
 
 /** The server's outside world. Instances that share a database should share one of these. */
 export interface Fakes {
   clock: MovableClock;
   mailbox: Mailbox;
   smtpUrl: string;
+  push: RecordingPushGateway;
 }
 
 export async function startFakes(): Promise<Fakes> {
@@ -14,5 +16,6 @@ export async function startFakes(): Promise<Fakes> {
     clock: new MovableClock(),
     mailbox,
     smtpUrl: await mailbox.open(),
+    push: new RecordingPushGateway(),
   };
 }

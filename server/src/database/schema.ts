@@ -2,6 +2,7 @@ export * from '../account/account.tables';
 export * from '../audit/audit.tables';
 export * from '../billing/billing.tables';
 export * from '../kits/kits.tables';
+export * from '../notifications/notifications.tables';
 export * from '../partners/partners.tables';
 export * from '../profile/profile.tables';
 export * from '../results/results.tables';

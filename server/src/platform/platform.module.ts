@@ -2,6 +2,7 @@ import { type DynamicModule, Module, type OnApplicationShutdown } from '@nestjs/
 import { connect, Database } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { Jobs } from '../jobs/jobs';
+import { PushGateway } from '../notifications/push/push-gateway';
 import { Clock } from './clock';
 import { Log } from './log';
 import { Mailer } from './mailer';
@@ -16,6 +17,7 @@ export class PlatformModule implements OnApplicationShutdown {
       { provide: Settings, useValue: settings },
       { provide: Log, useValue: log },
       { provide: Clock, useValue: services.clock },
+      { provide: PushGateway, useValue: services.push },
       { provide: Database, useValue: connect(settings.databaseUrl, log) },
       { provide: Vault, useValue: new Vault(settings.encryptionKeys) },
       Jobs,

@@ -22,5 +22,8 @@ export const SYNC_SOURCES: Record<SyncArea, SQL[]> = {
 
   content: [rowsOwnedBy(tables.profiles.userId), rowsOwnedBy(tables.resultSets.userId)],
 
-  inbox: [],
+  inbox: [
+    rowsOwnedBy(tables.notifications.userId),
+    rowsOwnedBy(tables.notificationPreferences.userId),
+  ],
 };
