@@ -1,7 +1,8 @@
 import type { Address } from '@rowan/core/address';
 import type { PreTestAnswers } from '@rowan/core/kits/answers';
 import type { KitStatus } from '@rowan/core/kits/status';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { type AnyPgColumn, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { owner } from '../account/account.tables';
 import { subscriptions } from '../billing/billing.tables';
 import { moment, sealed } from '../database/columns';
@@ -31,8 +32,19 @@ export const kits = pgTable(
     rejectedAt: moment(),
     awaitingGpAt: moment(),
     releasedAt: moment(),
+    lostAt: moment(),
+    replacesKitId: text()
+      .unique()
+      .references((): AnyPgColumn => kits.id, { onDelete: 'cascade' }),
+    freeKitNumber: integer().notNull().default(0),
   },
-  (table) => [index().on(table.userId, table.orderedAt), index().on(table.subscriptionId)],
+  (table) => [
+    index().on(table.userId, table.orderedAt),
+    index().on(table.subscriptionId),
+    index('kits_to_send_index')
+      .on(table.orderedAt, table.id)
+      .where(sql`${table.status} = 'ordered'`),
+  ],
 );
 
 export type KitRow = typeof kits.$inferSelect;
