@@ -1,7 +1,7 @@
 import type { MarkerCode } from '@rowan/core/markers/marker';
 import type { CitableId } from '../sources';
 import { all, figure, habit, not, type Condition } from './conditions';
-import { darkMonths, male, overAlcoholGuide, pregnant } from './terms';
+import { darkMonths, male, overAlcoholGuide, pastSoonThreshold, pregnant } from './terms';
 
 /** One person's results prove no cause, so each says "can" or "is linked with". All are unchecked. */
 interface HabitLink {
@@ -22,6 +22,9 @@ const hadEaten: Condition = {
   words: 'said that they had not fasted',
   holds: ({ answers }) => answers.fasted === false,
 };
+
+/** A workout or a meal must not explain away a value that needs a GP. */
+const safeToReassure = not(pastSoonThreshold);
 
 const NO_SAFE_VERDICT = 'A result in range would not make this amount safe.';
 
@@ -74,7 +77,7 @@ export const HABIT_LINKS: HabitLink[] = [
   },
   {
     id: 'I06',
-    when: habit('activity', 'high'),
+    when: all(habit('activity', 'high'), safeToReassure),
     markers: ['alt', 'creatinine', 'egfr', 'hs_crp'],
     title: 'Training before a test',
     says: 'You are very active, and a hard session can make {markers} look worse for a short while.',
@@ -119,7 +122,7 @@ export const HABIT_LINKS: HabitLink[] = [
   },
   {
     id: 'I11',
-    when: hadEaten,
+    when: all(hadEaten, safeToReassure),
     markers: ['triglycerides', 'testosterone'],
     title: 'Eating before your sample',
     says: 'You had not fasted, and a meal can lift triglycerides and lower testosterone.',
