@@ -7,6 +7,8 @@ export const AUDIT_ACTIONS = {
   lab_message_viewed: 'Looked at a held lab message',
   lab_message_rerun: 'Ran a lab message again',
 
+  kit_marked_lost: 'Marked a kit as lost in the post',
+
   booking_checked_in: 'Checked in a clinic booking',
 
   staff_added: 'Added a member of staff',

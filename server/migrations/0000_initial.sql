@@ -184,7 +184,10 @@ CREATE INDEX "audit_events_staff_id_id_index" ON "audit_events" USING btree ("st
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "kits_user_id_ordered_at_index" ON "kits" USING btree ("user_id","ordered_at");--> statement-breakpoint
 CREATE INDEX "kits_subscription_id_index" ON "kits" USING btree ("subscription_id");--> statement-breakpoint
-CREATE INDEX "kits_to_send_index" ON "kits" USING btree ("ordered_at","id") WHERE "kits"."status" = 'ordered';--> statement-breakpoint
+CREATE INDEX "kits_not_dispatched_index" ON "kits" USING btree (ordered_at,"id") WHERE status = 'ordered';--> statement-breakpoint
+CREATE INDEX "kits_not_delivered_index" ON "kits" USING btree (dispatched_at,"id") WHERE status = 'dispatched' and lost_at is null;--> statement-breakpoint
+CREATE INDEX "kits_not_received_index" ON "kits" USING btree (coalesce(posted_at, collected_at),"id") WHERE (status = 'posted' or (status = 'collected' and collection = 'clinic')) and lost_at is null;--> statement-breakpoint
+CREATE INDEX "kits_not_released_index" ON "kits" USING btree (coalesce(received_at, validating_at, awaiting_gp_at),"id") WHERE status in ('received', 'validating', 'awaiting_gp');--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "result_sets_user_id_sampled_at_index" ON "result_sets" USING btree ("user_id","sampled_at");--> statement-breakpoint

@@ -1,13 +1,14 @@
 import { Module } from '@nestjs/common';
 import { AccessService } from './access/access.service';
 import { HealthController } from './health/health.controller';
+import { KitRoutesModule } from './kits/kit-routes.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { ProfileModule } from './profile/profile.module';
 import { SignInModule } from './sign-in/sign-in.module';
 import { SyncModule } from './sync/sync.module';
 
 @Module({
-  imports: [SignInModule, ProfileModule, SyncModule, NotificationsModule],
+  imports: [SignInModule, ProfileModule, KitRoutesModule, SyncModule, NotificationsModule],
   controllers: [HealthController],
   providers: [AccessService],
 })

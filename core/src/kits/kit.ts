@@ -17,7 +17,7 @@ export interface Kit {
   markerCodes: string[];
   priceGbp: number;
   address: Address;
-  answers: PreTestAnswers;
+  answers: PreTestAnswers | null;
 
   orderedAt: Instant;
   dispatchedAt: Instant | null;

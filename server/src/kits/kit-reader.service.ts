@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import type { Instant } from '@rowan/core/calendar';
+import { type Instant, londonDate } from '@rowan/core/calendar';
 import type { FailedMarker, Kit } from '@rowan/core/kits/kit';
+import { hasReached } from '@rowan/core/kits/status';
 import { toPounds } from '@rowan/core/money';
 import { REJECT_REASONS } from '@rowan/core/results/marker-result';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
@@ -9,6 +10,7 @@ import { Database, type Executor } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { notFound } from '../http/api-error';
 import { resultSets } from '../results/results.tables';
+import { bankHolidaysFrom } from './bank-holidays';
 import { KitsService } from './kits.service';
 import { type KitRow, kits } from './kits.tables';
 
@@ -49,6 +51,8 @@ export class KitReader {
   }
 
   private toKit(kit: KitRow, resultSet: ResultSetRow | null, replacedByKitId: string | null): Kit {
+    const address = this.kits.addressOf(kit);
+    const isYetToPost = kit.collection === 'home' && !hasReached(kit.status, 'posted');
     return {
       id: kit.id,
       subscriptionId: kit.subscriptionId,
@@ -56,8 +60,8 @@ export class KitReader {
       collection: kit.collection,
       markerCodes: this.kits.markerCodesOf(kit),
       priceGbp: toPounds(kit.pricePence),
-      address: this.kits.addressOf(kit),
-      answers: this.kits.answersOf(kit),
+      address,
+      answers: kit.sealedAnswers && this.kits.answersOf(kit),
       orderedAt: kit.orderedAt.toISOString(),
       dispatchedAt: instantOf(kit.dispatchedAt),
       deliveredAt: instantOf(kit.deliveredAt),
@@ -73,7 +77,9 @@ export class KitReader {
       resultSetId: resultSet?.id ?? null,
       freeKitNumber: kit.freeKitNumber,
       replacedByKitId,
-      bankHolidays: [],
+      bankHolidays: isYetToPost
+        ? bankHolidaysFrom(londonDate(kit.orderedAt), address.postcode)
+        : [],
     };
   }
 

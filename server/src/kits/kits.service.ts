@@ -9,7 +9,9 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { conflict, invalidField, notFound } from '../http/api-error';
+import { NotificationsService } from '../notifications/notifications.service';
 import { Clock } from '../platform/clock';
+import { stepMessage } from './kit-messages';
 import { type KitRow, kits } from './kits.tables';
 
 interface NewKit extends Pick<
@@ -26,6 +28,7 @@ export class KitsService {
   constructor(
     private readonly vault: Vault,
     private readonly clock: Clock,
+    private readonly notifications: NotificationsService,
   ) {}
 
   async create(tx: Transaction, kit: NewKit): Promise<KitRow> {
@@ -74,7 +77,20 @@ export class KitsService {
     if (kit[time]) return kit;
     if (hasReached(kit.status, step)) return this.update(tx, kit, { [time]: at });
 
+    const message = stepMessage(kit, step);
+    if (message) await this.notifications.notify(tx, kit.userId, message);
     return this.update(tx, kit, { [time]: at, status: step, lostAt: null });
+  }
+
+  /** The first answers stand, as a GP may already have read them. */
+  async fillInAnswers(tx: Transaction, kit: KitRow, answers?: PreTestAnswers): Promise<KitRow> {
+    if (!answers || kit.sealedAnswers) return kit;
+    const sealedAnswers = this.vault.seal(kits.sealedAnswers, kit.id, answers);
+    return this.update(tx, kit, { sealedAnswers });
+  }
+
+  markLost(tx: Transaction, kit: KitRow): Promise<KitRow> {
+    return this.update(tx, kit, { lostAt: this.clock.now() });
   }
 
   /** Gives the kits to refund. A free replacement is still owed, so it is left alone. */

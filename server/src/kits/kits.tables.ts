@@ -1,11 +1,29 @@
 import type { Address } from '@rowan/core/address';
 import type { PreTestAnswers } from '@rowan/core/kits/answers';
+import type { Delay } from '@rowan/core/kits/delays';
 import type { KitStatus } from '@rowan/core/kits/status';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { type AnyPgColumn, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { owner } from '../account/account.tables';
 import { subscriptions } from '../billing/billing.tables';
 import { moment, sealed } from '../database/columns';
+
+/** The stages at which a kit waits on someone else. Each has an index of only the kits now there. */
+export const WAITS: Record<Delay, { applies: SQL; since: SQL }> = {
+  not_dispatched: { applies: sql`status = 'ordered'`, since: sql`ordered_at` },
+  not_delivered: {
+    applies: sql`status = 'dispatched' and lost_at is null`,
+    since: sql`dispatched_at`,
+  },
+  not_received: {
+    applies: sql`(status = 'posted' or (status = 'collected' and collection = 'clinic')) and lost_at is null`,
+    since: sql`coalesce(posted_at, collected_at)`,
+  },
+  not_released: {
+    applies: sql`status in ('received', 'validating', 'awaiting_gp')`,
+    since: sql`coalesce(received_at, validating_at, awaiting_gp_at)`,
+  },
+};
 
 /** A kit keeps the markers, price and address that it was ordered with. */
 export const kits = pgTable(
@@ -41,9 +59,9 @@ export const kits = pgTable(
   (table) => [
     index().on(table.userId, table.orderedAt),
     index().on(table.subscriptionId),
-    index('kits_to_send_index')
-      .on(table.orderedAt, table.id)
-      .where(sql`${table.status} = 'ordered'`),
+    ...Object.entries(WAITS).map(([delay, { applies, since }]) =>
+      index(`kits_${delay}_index`).on(since, table.id).where(applies),
+    ),
   ],
 );
 

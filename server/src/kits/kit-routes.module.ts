@@ -1,0 +1,26 @@
+import { Module } from '@nestjs/common';
+import { AuditModule } from '../audit/audit.module';
+import { NotificationsModule } from '../notifications/notifications.module';
+import { KitEventsService } from './kit-events.service';
+import { KitsController } from './kits.controller';
+import { KitsModule } from './kits.module';
+import { OverdueKitsService } from './overdue-kits.service';
+import { PartnerKitsController } from './partner-kits.controller';
+import { ReplacementsService } from './replacements.service';
+import { SamplesService } from './samples.service';
+import { ShipmentsService } from './shipments.service';
+import { StaffKitsController } from './staff-kits.controller';
+
+/** Apart from KitsModule because these routes call on reviews, which themselves build on kits. */
+@Module({
+  imports: [KitsModule, NotificationsModule, AuditModule],
+  controllers: [KitsController, PartnerKitsController, StaffKitsController],
+  providers: [
+    SamplesService,
+    KitEventsService,
+    ReplacementsService,
+    ShipmentsService,
+    OverdueKitsService,
+  ],
+})
+export class KitRoutesModule {}
