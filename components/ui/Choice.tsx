@@ -40,8 +40,11 @@ export function Choice({
       style={[styles.choice, checked && styles.checked]}
       {...press}
     >
-      {icon && <Icon name={icon} size={24} color={checked ? 'accent' : 'muted'} />}
-      <RowLabel title={label} description={description}>
+      <RowLabel
+        leading={icon && <Icon name={icon} size={24} color={checked ? 'accent' : 'muted'} />}
+        title={label}
+        description={description}
+      >
         {detail ? <Text variant="smallStrong">{detail}</Text> : null}
       </RowLabel>
       <CheckMark kind={kind} checked={checked} />

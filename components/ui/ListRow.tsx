@@ -24,8 +24,12 @@ export function ListRow({ title, description, icon, value, danger, onPress }: Pr
   const [busy, run] = useBusy(onPress);
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={danger ? 'urgent' : 'accent'} />}
-      <RowLabel title={title} description={description} color={danger ? 'urgent' : 'text'}>
+      <RowLabel
+        leading={icon && <IconTile icon={icon} tone={danger ? 'urgent' : 'accent'} />}
+        title={title}
+        description={description}
+        color={danger ? 'urgent' : 'text'}
+      >
         {typeof value === 'string' || typeof value === 'number' ? (
           <Text color="muted">{value}</Text>
         ) : (

@@ -27,8 +27,7 @@ export function SwitchRow({ icon, value, onChange, disabled, ...words }: Props):
       onPress={() => onChange(!value)}
       style={listStyles.row}
     >
-      {icon && <IconTile icon={icon} />}
-      <RowLabel {...words} />
+      <RowLabel leading={icon && <IconTile icon={icon} />} {...words} />
       <View aria-hidden style={{ pointerEvents: 'none' }}>
         <Switch
           value={value}

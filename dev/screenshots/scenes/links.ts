@@ -1,0 +1,9 @@
+import { newCustomer } from '../../harness/customers';
+import type { Scenes } from '../scene';
+
+export const scenes: Scenes = {
+  async 'not-found'({ world, signIn, open }) {
+    await signIn(await newCustomer(world));
+    await open('/nowhere');
+  },
+};

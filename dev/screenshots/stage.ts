@@ -1,0 +1,56 @@
+import type { Page } from 'playwright-core';
+import type { World } from '../harness/world';
+import { settle } from './camera';
+import { frameAsPhone } from './phone-frame';
+import type { Scene, Stage } from './scene';
+import { servePhone } from './web-export';
+
+async function emailedLinkToken(world: World, email: string): Promise<string> {
+  await world.post('/auth/request', { email });
+  const [newest] = await world.mailTo(email);
+  const token = newest?.text.match(/token=(\S+)/)?.[1];
+  if (!token) throw new Error(`No sign-in link was emailed to ${email}`);
+  return token;
+}
+
+export async function setStage(world: World, page: Page, { device }: Scene): Promise<Stage> {
+  let offline = false;
+  if (device === 'phone') {
+    await frameAsPhone(page);
+    await servePhone(page.context(), () => offline);
+    await page.addInitScript((url) => localStorage.setItem('preview.apiUrl', url), world.url);
+  }
+
+  async function open(path: string): Promise<void> {
+    await page.clock.setSystemTime(await world.now());
+    await page.goto(world.url + path, { waitUntil: 'networkidle' });
+    await settle(page);
+  }
+
+  return {
+    world,
+    page,
+    open,
+    async signIn({ email }) {
+      await open(`/sign-in?token=${await emailedLinkToken(world, email)}`);
+      await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
+      await settle(page);
+    },
+    async tap(name) {
+      const named = page
+        .getByText(name, { exact: true })
+        .or(page.getByLabel(name, { exact: true }));
+      // A sheet comes last in the page, and a button after a title with the same words.
+      await named.filter({ visible: true }).last().click();
+      await settle(page);
+    },
+    fill: (label, text) =>
+      page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text),
+    async goOffline() {
+      offline = true;
+      await page.context().setOffline(true);
+      // Chromium reports itself online again after a page load.
+      await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+    },
+  };
+}
