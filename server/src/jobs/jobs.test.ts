@@ -36,6 +36,16 @@ test('a failed job is tried again until it succeeds', async () => {
   expect(tries).toBe(2);
 });
 
+test('a job that has failed for days still waits no more than five minutes', async () => {
+  const job = jobs.define('keeps_failing', () => Promise.reject(new Error('Still down')));
+  await job.add(db, ['a']);
+  await db.execute(sql`update graphile_worker._private_jobs set attempts = 500`);
+  await jobs.runDue();
+  const { rows } = await db.execute(sql`
+    select attempts, run_at <= now() + interval '5 minutes' as soon from graphile_worker.jobs`);
+  expect(rows).toEqual([{ attempts: 501, soon: true }]);
+});
+
 test("a failed query's values stay out of the log", async () => {
   const job = jobs.define(
     'bad_query',

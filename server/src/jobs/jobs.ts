@@ -16,6 +16,9 @@ import { Log, withoutQueryValues } from '../platform/log';
 import { Settings } from '../platform/settings';
 
 const CONCURRENT_JOBS = 4;
+// With at most five minutes between tries, a job outlasts an outage of about a week.
+const MOST_TRIES = 2_000;
+const LONGEST_WAIT = sql`interval '5 minutes'`;
 
 /** A job carries only the id of the record to work on, so the queue holds no personal data. */
 export interface Job {
@@ -40,6 +43,7 @@ export class Jobs {
     private readonly log: Log,
   ) {
     this.pool = createPool(settings.databaseUrl, log, CONCURRENT_JOBS);
+    this.everyMinute('hurry_stalled_jobs', () => this.hurryStalledJobs());
   }
 
   /** `work` is retried if it throws, and may run twice for one id, even at the same time. */
@@ -55,6 +59,7 @@ export class Jobs {
             select json_populate_record(null::graphile_worker.job_spec, json_build_object(
               'identifier', ${name}::text,
               'payload', json_build_object('id', id),
+              'max_attempts', ${MOST_TRIES}::int,
               'job_key', ${name}::text || ':' || id))
             from unnest(${sql.param([...new Set(ids)])}::text[]) as id
           ), job_key_preserve_run_at => true)`);
@@ -90,6 +95,17 @@ export class Jobs {
       await sweep.add(this.db, ['all']);
       await this.drain();
     }
+  }
+
+  /** Left alone, the queue keeps a dead worker's jobs for four hours, and backs off for up to six. */
+  private async hurryStalledJobs(): Promise<void> {
+    await this.db.execute(sql`
+      select graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs where locked_at < now() - ${LONGEST_WAIT}))`);
+    await this.db.execute(sql`
+      select from graphile_worker.reschedule_jobs(array(
+        select id from graphile_worker.jobs where run_at > now() + ${LONGEST_WAIT}
+      ), run_at => now() + ${LONGEST_WAIT})`);
   }
 
   private async drain(): Promise<void> {
