@@ -13,12 +13,16 @@ export interface Mail {
 export class Mailbox {
   /** While true, every connection is turned away, as in an outage. */
   isDown = false;
+  /** Mail to these addresses is turned away. */
+  readonly refused = new Set<string>();
   private readonly mail: Mail[] = [];
   private readonly smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onConnect: (_session, done) => done(this.isDown ? new Error('The mailbox is down') : null),
+    onRcptTo: ({ address }, _session, done) =>
+      done(this.refused.has(address) ? new Error(`No mailbox for ${address}`) : null),
     onData: (stream, { envelope }, done) => {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         this.mail.unshift(

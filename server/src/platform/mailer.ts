@@ -11,6 +11,11 @@ export interface Email {
   text: string;
 }
 
+interface SmtpFailure {
+  code?: string;
+  responseCode?: number;
+}
+
 @Injectable()
 export class Mailer {
   private readonly transport: Transporter;
@@ -28,6 +33,9 @@ export class Mailer {
   }
 
   async send(email: Email): Promise<void> {
-    await this.transport.sendMail(email);
+    await this.transport.sendMail(email).catch(({ code, responseCode }: SmtpFailure) => {
+      // A mail server's own words quote the address, which must reach neither a log nor the queue.
+      throw new Error(`SMTP failed (${code}, ${responseCode ?? 'no reply'})`);
+    });
   }
 }

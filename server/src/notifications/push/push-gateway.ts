@@ -12,3 +12,5 @@ export abstract class PushGateway {
   /** Throws when the push should be tried again later. */
   abstract send(device: PushDevice, push: Push): Promise<PushOutcome>;
 }
+
+export const GATEWAY_TIMEOUT_MS = 10_000;
