@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Frost } from './Frost';
+import { OfflineBadge } from './OfflineBadge';
 
 export const MASTHEAD_HEIGHT = 56;
 
@@ -46,6 +47,7 @@ export function Masthead({ title, right, scrolled }: Props): ReactNode {
         >
           {title}
         </Text>
+        <OfflineBadge />
         {right}
       </Animated.View>
     </Animated.View>

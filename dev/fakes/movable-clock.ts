@@ -1,7 +1,8 @@
-import type { Clock } from '@rowan/server/platform/clock';
+/** Every reply of the dev server gives its time in this header, for the dev phone to follow. */
+export const CLOCK_HEADER = 'x-dev-clock';
 
 /** Keeps ticking from wherever it is put. */
-export class MovableClock implements Clock {
+export class MovableClock {
   private offsetMs = 0;
 
   now(): Date {

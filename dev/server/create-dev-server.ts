@@ -4,6 +4,7 @@ import { migrateDatabase } from '@rowan/server/database/migrate';
 import type { Services } from '@rowan/server/platform/services';
 import type { Settings } from '@rowan/server/platform/settings';
 import type { Fakes } from '../fakes/fakes';
+import { addDevHeaders } from './dev-headers';
 import { addDevRoutes } from './dev-routes';
 
 const DEV_SETTINGS: Omit<Settings, 'databaseUrl' | 'smtpUrl'> = {
@@ -27,6 +28,7 @@ export async function createDevServer(
     { ...DEV_SETTINGS, smtpUrl: fakes.smtpUrl, ...settings },
     { ...fakes, logOutput },
   );
+  addDevHeaders(app, fakes);
   addDevRoutes(app, fakes);
   return app;
 }

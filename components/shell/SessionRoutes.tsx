@@ -1,0 +1,38 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Awaiting } from '@/components/ui/Awaiting';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useSynced } from '@/hooks/useSynced';
+import { signOut } from '@/services/auth';
+import { profileStore } from '@/stores/profile';
+import { useSession } from '@/stores/session';
+
+/** A route that the session does not allow gives way to the first one here that it does. */
+export function SessionRoutes(): ReactNode {
+  const isSignedIn = useSession(({ status }) => status === 'signedIn');
+  const profile = useSynced(profileStore);
+
+  if (isSignedIn && profile === undefined) {
+    return (
+      <Screen exit="none" footer={<Button variant="quiet" label="Sign out" onPress={signOut} />}>
+        <Awaiting store={profileStore} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn && profile !== null}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn && profile === null}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="welcome" />
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { App } from '@/components/shell/App';
+import type { Services } from '@/services/services';
+import { keychain } from '@/storage/keychain';
+import { browserServices } from './browserServices';
+import { fetchAndFollowClock, serverClock } from './serverClock';
+
+// The machine that serves this bundle also runs the API.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
+
+const routes = require.context('../../app');
+
+const services: Services = {
+  apiUrl,
+  fetch: fetchAndFollowClock,
+  clock: serverClock,
+  secureStore: keychain,
+  ...(Platform.OS === 'web' && browserServices(apiUrl)),
+};
+
+registerRootComponent(() => <App routes={routes} services={services} />);

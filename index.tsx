@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/components/shell/App';
+import type { Services } from '@/services/services';
+import { keychain } from '@/storage/keychain';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, and build again.");
+
+const routes = require.context('./app');
+
+const services: Services = {
+  apiUrl: apiUrl.replace(/\/$/, ''),
+  fetch,
+  clock: { now: () => new Date() },
+  secureStore: keychain,
+};
+
+registerRootComponent(() => <App routes={routes} services={services} />);

@@ -1,0 +1,25 @@
+export interface SecureStore {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  clock: { now(): Date };
+  secureStore: SecureStore;
+}
+
+let provided: Services | undefined;
+
+export function provideServices(handedIn: Services): void {
+  provided = handedIn;
+}
+
+/** Call this where a service is used. At the top of a module, nothing has been handed in yet. */
+export function services(): Services {
+  if (!provided) throw new Error('A service was used before the app was launched');
+  return provided;
+}
