@@ -1,11 +1,13 @@
 import { Mailbox } from './mailbox';
 import { MovableClock } from './movable-clock';
+import { FakePaymentGateway } from './payment-gateway';
 import { RecordingPushGateway } from './recording-push-gateway';
 
 /** The server's outside world. Instances that share a database should share one of these. */
 export interface Fakes {
   clock: MovableClock;
   mailbox: Mailbox;
+  paymentGateway: FakePaymentGateway;
   smtpUrl: string;
   push: RecordingPushGateway;
 }
@@ -15,6 +17,7 @@ export async function startFakes(): Promise<Fakes> {
   return {
     clock: new MovableClock(),
     mailbox,
+    paymentGateway: new FakePaymentGateway(),
     smtpUrl: await mailbox.open(),
     push: new RecordingPushGateway(),
   };

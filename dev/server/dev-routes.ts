@@ -8,6 +8,7 @@ import { Jobs } from '@rowan/server/jobs/jobs';
 import type { RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { Fakes } from '../fakes/fakes';
+import { paymentSwitchesSchema } from '../fakes/payment-behaviour';
 import { sampleToken } from './sample-tokens';
 
 const LOOPBACK = /^(::1|(::ffff:)?127\..+)$/;
@@ -24,7 +25,10 @@ const mailQuery = z.object({ to: z.string().optional() });
 const clockMove = z.object({ now: instant });
 const tokenRequest = z.object({ role: z.enum([...STAFF_ROLES, ...PARTNER_ROLES]) });
 
-export function addDevRoutes(app: NestFastifyApplication, { clock, mailbox }: Fakes): void {
+export function addDevRoutes(
+  app: NestFastifyApplication,
+  { clock, mailbox, paymentGateway }: Fakes,
+): void {
   const fastify = app.getHttpAdapter().getInstance();
 
   fastify.get('/dev/mail', LOOPBACK_ONLY, async ({ query }) =>
@@ -43,6 +47,12 @@ export function addDevRoutes(app: NestFastifyApplication, { clock, mailbox }: Fa
     await app.get(Jobs).runDue();
     return { now: clock.now() };
   });
+
+  fastify.get('/dev/payments', LOOPBACK_ONLY, async () => paymentGateway.switches);
+
+  fastify.post('/dev/payments', LOOPBACK_ONLY, async ({ body }) =>
+    Object.assign(paymentGateway.switches, parseInput(paymentSwitchesSchema.partial(), body)),
+  );
 
   fastify.post('/dev/token', LOOPBACK_ONLY, async ({ body }) => ({
     token: await sampleToken(app.get(Database), parseInput(tokenRequest, body).role),

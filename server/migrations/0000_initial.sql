@@ -19,7 +19,36 @@ CREATE TABLE "audit_events" (
 CREATE TABLE "subscriptions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"sealed_order" "bytea" NOT NULL,
+	"price_pence" integer NOT NULL,
+	"payment_ref" text NOT NULL,
+	"next_dispatch" date NOT NULL,
+	"anchor_day" integer NOT NULL,
+	"paused_until" date,
+	"dispatch_before_pause" date,
+	"declines" integer DEFAULT 0 NOT NULL,
+	"decline_reason" text,
+	"next_retry" date,
+	"reminded_for" date,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"subscription_id" uuid,
+	"kit_id" text,
+	"status" text NOT NULL,
+	"amount_pence" integer NOT NULL,
+	"payment_ref" text,
+	"sealed_order" "bytea" NOT NULL,
+	"dispatch_date" date,
+	"reason" text,
+	"attempted_at" timestamp (3) with time zone NOT NULL,
+	"refund_requested_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_kitId_unique" UNIQUE("kit_id"),
+	CONSTRAINT "payments_paymentRef_unique" UNIQUE("payment_ref")
 );
 --> statement-breakpoint
 CREATE TABLE "kits" (
@@ -164,6 +193,9 @@ CREATE TABLE "staff_sessions" (
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_replaces_kit_id_kits_id_fk" FOREIGN KEY ("replaces_kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +214,14 @@ CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deleti
 CREATE INDEX "audit_events_user_id_id_index" ON "audit_events" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "audit_events_staff_id_id_index" ON "audit_events" USING btree ("staff_id","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "subscriptions_one_live_index" ON "subscriptions" USING btree ("user_id") WHERE "subscriptions"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "subscriptions_status_next_dispatch_index" ON "subscriptions" USING btree ("status","next_dispatch");--> statement-breakpoint
+CREATE INDEX "subscriptions_paused_until_index" ON "subscriptions" USING btree ("paused_until") WHERE "subscriptions"."paused_until" is not null;--> statement-breakpoint
+CREATE INDEX "subscriptions_next_retry_index" ON "subscriptions" USING btree ("next_retry") WHERE "subscriptions"."next_retry" is not null;--> statement-breakpoint
+CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payments_subscription_id_index" ON "payments" USING btree ("subscription_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_pending_index" ON "payments" USING btree ("subscription_id") WHERE "payments"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_refund_due_index" ON "payments" USING btree ("id") WHERE "payments"."status" = 'refund_due';--> statement-breakpoint
 CREATE INDEX "kits_user_id_ordered_at_index" ON "kits" USING btree ("user_id","ordered_at");--> statement-breakpoint
 CREATE INDEX "kits_subscription_id_index" ON "kits" USING btree ("subscription_id");--> statement-breakpoint
 CREATE INDEX "kits_not_dispatched_index" ON "kits" USING btree (ordered_at,"id") WHERE status = 'ordered';--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccessService } from './access/access.service';
+import { BillingModule } from './billing/billing.module';
 import { HealthController } from './health/health.controller';
 import { KitRoutesModule } from './kits/kit-routes.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -8,7 +9,14 @@ import { SignInModule } from './sign-in/sign-in.module';
 import { SyncModule } from './sync/sync.module';
 
 @Module({
-  imports: [SignInModule, ProfileModule, KitRoutesModule, SyncModule, NotificationsModule],
+  imports: [
+    BillingModule,
+    SignInModule,
+    ProfileModule,
+    KitRoutesModule,
+    SyncModule,
+    NotificationsModule,
+  ],
   controllers: [HealthController],
   providers: [AccessService],
 })

@@ -1,6 +1,7 @@
 export * from '../account/account.tables';
 export * from '../audit/audit.tables';
 export * from '../billing/billing.tables';
+export * from '../billing/payments.tables';
 export * from '../kits/kits.tables';
 export * from '../notifications/notifications.tables';
 export * from '../partners/partners.tables';

@@ -1,4 +1,5 @@
 import { type DynamicModule, Module, type OnApplicationShutdown } from '@nestjs/common';
+import { PaymentGateway } from '../billing/payment-gateway';
 import { connect, Database } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { Jobs } from '../jobs/jobs';
@@ -17,6 +18,7 @@ export class PlatformModule implements OnApplicationShutdown {
       { provide: Settings, useValue: settings },
       { provide: Log, useValue: log },
       { provide: Clock, useValue: services.clock },
+      { provide: PaymentGateway, useValue: services.paymentGateway },
       { provide: PushGateway, useValue: services.push },
       { provide: Database, useValue: connect(settings.databaseUrl, log) },
       { provide: Vault, useValue: new Vault(settings.encryptionKeys) },

@@ -12,7 +12,7 @@ export const SYNC_SOURCES: Record<SyncArea, SQL[]> = {
 
   profile: [rowsOwnedBy(tables.profiles.userId)],
 
-  subscription: [rowsOwnedBy(tables.subscriptions.userId)],
+  subscription: [rowsOwnedBy(tables.subscriptions.userId), rowsOwnedBy(tables.payments.userId)],
 
   kits: [rowsOwnedBy(tables.kits.userId)],
 

@@ -1,0 +1,98 @@
+import { Injectable } from '@nestjs/common';
+import { afterAction, refusalOf, type SubscriptionAction } from '@rowan/core/billing/actions';
+import { afterPause, isChargeDue, isChargeNear, isPauseOver } from '@rowan/core/billing/schedule';
+import type { Subscription } from '@rowan/core/billing/subscription';
+import { type CalendarDate, londonDate } from '@rowan/core/calendar';
+import { Database, type Executor, type Transaction } from '../database/database';
+import { conflict, notFound } from '../http/api-error';
+import { KitsService } from '../kits/kits.service';
+import { NotificationsService } from '../notifications/notifications.service';
+import { Clock } from '../platform/clock';
+import * as messages from './messages';
+import { paymentDeclined } from './payment-errors';
+import { RefundsService } from './refunds.service';
+import { RenewalsService } from './renewals.service';
+import { SubscriptionRecords } from './subscription-records.service';
+
+type Upkeep = (tx: Transaction, subscription: Subscription, today: CalendarDate) => Promise<void>;
+
+@Injectable()
+export class SubscriptionService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly records: SubscriptionRecords,
+    private readonly renewals: RenewalsService,
+    private readonly refunds: RefundsService,
+    private readonly kits: KitsService,
+    private readonly notifications: NotificationsService,
+  ) {}
+
+  async get(userId: string, db: Executor = this.db): Promise<Subscription> {
+    const subscription = await this.records.latest(db, userId);
+    if (!subscription) throw notFound('subscription');
+    return subscription;
+  }
+
+  async act(userId: string, request: SubscriptionAction): Promise<Subscription> {
+    const subscription = await this.db.transaction(async (tx) => {
+      await this.records.lockCustomer(tx, userId);
+      const before = await this.get(userId, tx);
+      const today = londonDate(this.clock.now());
+      const refusal = refusalOf(before, request, today);
+      if (refusal) throw conflict(refusal.code, refusal.message);
+
+      const after = afterAction(before, request, today);
+      await this.records.save(tx, after);
+      if (request.action === 'cancel') await this.windUp(tx, after);
+      return after;
+    });
+    return request.action === 'retry' ? this.retry(subscription.id) : subscription;
+  }
+
+  endPause(id: string): Promise<void> {
+    return this.keepUp(id, async (tx, subscription, today) => {
+      if (!isPauseOver(subscription, today)) return;
+      const active = afterPause(subscription);
+      await this.records.save(tx, active);
+      // When a charge follows at once, its receipt says all that this would.
+      if (isChargeDue(active, today)) return;
+      await this.notifications.notify(tx, active.userId, messages.pauseEnded(active));
+    });
+  }
+
+  remind(id: string): Promise<void> {
+    return this.keepUp(id, async (tx, subscription, today) => {
+      if (!isChargeNear(subscription, today)) return;
+      if (!(await this.records.markReminded(tx, subscription))) return;
+      await this.notifications.notify(tx, subscription.userId, messages.reminder(subscription));
+    });
+  }
+
+  private keepUp(id: string, work: Upkeep): Promise<void> {
+    return this.db.transaction(async (tx) => {
+      const locked = await this.records.lock(tx, id);
+      if (!locked || locked.isLeaving) return;
+      await work(tx, locked.subscription, londonDate(this.clock.now()));
+    });
+  }
+
+  private async windUp(tx: Transaction, { id, userId }: Subscription): Promise<void> {
+    const voided = await this.kits.cancelUndispatched(tx, id);
+    const kitIds = voided.map((kit) => kit.id);
+    await this.refunds.forKits(tx, kitIds);
+    await this.notifications.notify(tx, userId, messages.CANCELLED);
+  }
+
+  private async retry(id: string): Promise<Subscription> {
+    const outcome = await this.renewals.retryNow(id);
+    if (outcome && 'declined' in outcome) throw paymentDeclined(outcome.reason);
+
+    const subscription = await this.records.get(this.db, id);
+    if (subscription.status !== 'payment_failed') return subscription;
+    throw conflict(
+      'payment_unanswered',
+      'We’re still waiting to hear about the last try. Try again in an hour.',
+    );
+  }
+}
