@@ -38,6 +38,10 @@ export const NOT_REPORTED_WORDING: Record<NotReportedReason, { label: string; te
     label: 'Tube out of date',
     text: 'The tube was past its use-by date, so the lab could not rely on it.',
   },
+  unsuitable: {
+    label: 'Sample not usable',
+    text: "The sample did not pass the lab's checks, so a reading would not have been reliable.",
+  },
   missing_input: {
     label: 'Needs another result',
     text: 'We work this out from other markers, and one of them had no exact value.',

@@ -13,6 +13,7 @@ export const REJECT_REASONS = [
   'contaminated',
   'leaked',
   'expired_tube',
+  'unsuitable',
 ] as const;
 export type RejectReason = (typeof REJECT_REASONS)[number];
 
