@@ -5,6 +5,7 @@ import { HealthController } from './health/health.controller';
 import { KitRoutesModule } from './kits/kit-routes.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { ProfileModule } from './profile/profile.module';
+import { ReviewsModule } from './reviews/reviews.module';
 import { SignInModule } from './sign-in/sign-in.module';
 import { SyncModule } from './sync/sync.module';
 
@@ -14,6 +15,7 @@ import { SyncModule } from './sync/sync.module';
     SignInModule,
     ProfileModule,
     KitRoutesModule,
+    ReviewsModule,
     SyncModule,
     NotificationsModule,
   ],

@@ -93,6 +93,17 @@ export class KitsService {
     return this.update(tx, kit, { lostAt: this.clock.now() });
   }
 
+  /** The lab's two verdicts share one place in the journey, so a correction can swap them. */
+  async setVerdict(
+    tx: Transaction,
+    kit: KitRow,
+    verdict: 'rejected' | 'awaiting_gp',
+  ): Promise<void> {
+    const withdrawn = KIT_STEPS[verdict === 'rejected' ? 'awaiting_gp' : 'rejected'].at;
+    await this.advance(tx, kit, 'lab', verdict, this.clock.now());
+    if (kit[withdrawn]) await this.update(tx, kit, { status: verdict, [withdrawn]: null });
+  }
+
   /** Gives the kits to refund. A free replacement is still owed, so it is left alone. */
   cancelUndispatched(tx: Transaction, subscriptionId: string): Promise<KitRow[]> {
     return tx

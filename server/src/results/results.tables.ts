@@ -23,3 +23,5 @@ export const resultSets = pgTable(
   },
   (table) => [index().on(table.userId, table.sampledAt)],
 );
+
+export type ResultSetRow = typeof resultSets.$inferSelect;

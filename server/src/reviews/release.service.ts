@@ -1,0 +1,122 @@
+import { Injectable } from '@nestjs/common';
+import type { Report } from '@rowan/core/results/result-set';
+import type { ReleaseInput } from '@rowan/core/reviews/decisions';
+import type { Released } from '@rowan/core/reviews/review';
+import { eq } from 'drizzle-orm';
+import type { Caller } from '../access/allow';
+import { AuditService } from '../audit/audit.service';
+import type { Guidance } from '../clinical/advice/advise';
+import { Database, onlyRow, type Transaction } from '../database/database';
+import { Vault } from '../encryption/vault';
+import { conflict } from '../http/api-error';
+import { KitsService } from '../kits/kits.service';
+import { NotificationsService } from '../notifications/notifications.service';
+import { Clock } from '../platform/clock';
+import { resultSets } from '../results/results.tables';
+import { staff } from '../staff/staff.tables';
+import { type CaseFile, CaseFilesService } from './case-files.service';
+import { checkClaim, reviewChanged } from './claims';
+import { resultNews } from './messages';
+import { digestOf, needsContact, propose, withFlags } from './proposal';
+import { correctionsAfter, finalMarkers, isAllRejected, withEdits } from './report';
+import { OUT_OF_QUEUE, releasedGuidance, reviews } from './reviews.tables';
+
+type Approved = Guidance & Pick<Report, 'markers' | 'gpComment'>;
+
+/** Gives what the GP saw, with their decisions and edits, or refuses. */
+function approve(file: CaseFile, gp: Caller, input: ReleaseInput): Approved {
+  const shown = checkClaim(file, gp, input.revision);
+  const proposal = propose(file.evidence, input.flags);
+  if (digestOf(proposal) !== shown.digest) throw reviewChanged();
+  if (needsContact(proposal, file.calls)) {
+    throw conflict(
+      'contact_needed',
+      'Speak to the customer, and record the call, before releasing.',
+    );
+  }
+  return {
+    ...withEdits(proposal.guidance, input),
+    markers: finalMarkers(withFlags(proposal.markers, input.flags)),
+    gpComment: input.gpComment,
+  };
+}
+
+/** The one place where a value passes from a draft to what a customer can read. */
+@Injectable()
+export class ReleaseService {
+  constructor(
+    private readonly db: Database,
+    private readonly vault: Vault,
+    private readonly clock: Clock,
+    private readonly files: CaseFilesService,
+    private readonly kits: KitsService,
+    private readonly audit: AuditService,
+    private readonly notifications: NotificationsService,
+  ) {}
+
+  release(gp: Caller, resultSetId: string, input: ReleaseInput): Promise<Released> {
+    return this.db.transaction(async (tx) => {
+      const file = await this.files.open(tx, resultSetId);
+      const approved = approve(file, gp, input);
+
+      const now = this.clock.now();
+      const { userId } = file.kit;
+      await this.publishReport(tx, file, approved, gp, now);
+      await this.keepPlanGuidance(tx, file, approved);
+      await tx.update(reviews).set(OUT_OF_QUEUE).where(eq(reviews.resultSetId, resultSetId));
+      await this.kits.advance(tx, file.kit, 'gp', 'released', now);
+      const news = resultNews(file.released ? 'corrected' : 'ready', resultSetId);
+      await this.notifications.notify(tx, userId, news);
+      await this.audit.record(tx, gp, 'result_released', { userId });
+      return { resultSetId, revision: input.revision, releasedAt: now.toISOString() };
+    });
+  }
+
+  private async publishReport(
+    tx: Transaction,
+    { set, released, evidence }: CaseFile,
+    { markers, advice, insights, referral, gpComment, rulesVersion }: Approved,
+    gp: Caller,
+    now: Date,
+  ): Promise<void> {
+    const { gpName } = await tx
+      .select({ gpName: staff.name })
+      .from(staff)
+      .where(eq(staff.id, gp.id))
+      .then(onlyRow);
+    const corrections = correctionsAfter(released, markers, now);
+    const report = {
+      markers,
+      advice,
+      insights,
+      corrections,
+      referral,
+      gpComment,
+      gpName,
+      rulesVersion,
+    };
+    await tx
+      .update(resultSets)
+      .set({
+        status: isAllRejected(markers) ? 'retest' : 'ready',
+        sampledAt: evidence.sampledAt,
+        // The 48 hours end at the first release. A correction carries its own time.
+        releasedAt: set.releasedAt ?? now,
+        sealedReport: this.vault.seal(resultSets.sealedReport, set.id, report),
+      })
+      .where(eq(resultSets.id, set.id));
+  }
+
+  private async keepPlanGuidance(
+    tx: Transaction,
+    { set }: CaseFile,
+    { actions, blockedActions, actionCaution }: Approved,
+  ): Promise<void> {
+    const guidance = { actions, blockedActions, actionCaution };
+    const sealedGuidance = this.vault.seal(releasedGuidance.sealedGuidance, set.id, guidance);
+    await tx
+      .insert(releasedGuidance)
+      .values({ resultSetId: set.id, userId: set.userId, sealedGuidance })
+      .onConflictDoUpdate({ target: releasedGuidance.resultSetId, set: { sealedGuidance } });
+  }
+}
