@@ -13,6 +13,7 @@ export const AUDIT_ACTIONS = {
 
   staff_added: 'Added a member of staff',
   staff_changed: 'Changed a member of staff',
+  authenticator_reset: 'Reset an authenticator',
 } as const;
 
 export type AuditAction = keyof typeof AUDIT_ACTIONS;

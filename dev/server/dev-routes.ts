@@ -1,7 +1,8 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
-import { instant } from '@rowan/core/fields';
+import { email, instant } from '@rowan/core/fields';
 import { PARTNER_ROLES, STAFF_ROLES } from '@rowan/core/roles';
 import { Database } from '@rowan/server/database/database';
+import { Vault } from '@rowan/server/encryption/vault';
 import { notFound } from '@rowan/server/http/api-error';
 import { parseInput } from '@rowan/server/http/validation';
 import { Jobs } from '@rowan/server/jobs/jobs';
@@ -9,6 +10,7 @@ import type { RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 import type { Fakes } from '../fakes/fakes';
 import { paymentSwitchesSchema } from '../fakes/payment-behaviour';
+import { authenticatorCode } from './authenticator-code';
 import { sampleToken } from './sample-tokens';
 
 const LOOPBACK = /^(::1|(::ffff:)?127\..+)$/;
@@ -23,6 +25,7 @@ export const LOOPBACK_ONLY: RouteShorthandOptions = {
 
 const mailQuery = z.object({ to: z.string().optional() });
 const clockMove = z.object({ now: instant });
+const staffQuery = z.object({ email });
 const tokenRequest = z.object({ role: z.enum([...STAFF_ROLES, ...PARTNER_ROLES]) });
 
 export function addDevRoutes(
@@ -34,6 +37,11 @@ export function addDevRoutes(
   fastify.get('/dev/mail', LOOPBACK_ONLY, async ({ query }) =>
     mailbox.read(parseInput(mailQuery, query).to),
   );
+
+  fastify.get('/dev/authenticator', LOOPBACK_ONLY, async ({ query }) => {
+    const member = parseInput(staffQuery, query);
+    return { code: await authenticatorCode(app.get(Database), app.get(Vault), member.email) };
+  });
 
   fastify.get('/dev/clock', LOOPBACK_ONLY, async () => ({ now: clock.now() }));
 

@@ -139,6 +139,12 @@ CREATE TABLE "result_sets" (
 	CONSTRAINT "result_sets_kitId_unique" UNIQUE("kit_id")
 );
 --> statement-breakpoint
+CREATE TABLE "released_guidance" (
+	"result_set_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed_guidance" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "result_revisions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -147,6 +153,27 @@ CREATE TABLE "result_revisions" (
 	"sealed_markers" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "result_revisions_resultSetId_revision_unique" UNIQUE("result_set_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "review_contacts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"result_set_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"sealed_call" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"result_set_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"urgency" smallint,
+	"late_alert_at" timestamp (3) with time zone,
+	"claimed_by" uuid,
+	"claimed_at" timestamp (3) with time zone,
+	"sealed_shown" "bytea"
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -179,6 +206,8 @@ CREATE TABLE "staff" (
 	"email" text NOT NULL,
 	"name" text NOT NULL,
 	"role" text NOT NULL,
+	"sealed_authenticator_key" "bytea",
+	"last_code_step" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"disabled_at" timestamp (3) with time zone,
 	CONSTRAINT "staff_email_unique" UNIQUE("email")
@@ -188,6 +217,15 @@ CREATE TABLE "staff_sessions" (
 	"token_hash" "bytea" PRIMARY KEY NOT NULL,
 	"staff_id" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sign_ins" (
+	"staff_id" uuid PRIMARY KEY NOT NULL,
+	"ticket_hash" "bytea" NOT NULL,
+	"sealed_key" "bytea" NOT NULL,
+	"wrong_tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "staff_sign_ins_ticketHash_unique" UNIQUE("ticket_hash")
 );
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -206,13 +244,24 @@ ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOR
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_sets" ADD CONSTRAINT "result_sets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_sets" ADD CONSTRAINT "result_sets_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_guidance" ADD CONSTRAINT "released_guidance_result_set_id_result_sets_id_fk" FOREIGN KEY ("result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_guidance" ADD CONSTRAINT "released_guidance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_revisions" ADD CONSTRAINT "result_revisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_revisions" ADD CONSTRAINT "result_revisions_result_set_id_result_sets_id_fk" FOREIGN KEY ("result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_contacts" ADD CONSTRAINT "review_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_contacts" ADD CONSTRAINT "review_contacts_result_set_id_result_sets_id_fk" FOREIGN KEY ("result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_contacts" ADD CONSTRAINT "review_contacts_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_result_set_id_result_sets_id_fk" FOREIGN KEY ("result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_claimed_by_staff_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_sign_ins" ADD CONSTRAINT "staff_sign_ins_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
-CREATE INDEX "audit_events_user_id_id_index" ON "audit_events" USING btree ("user_id","id");--> statement-breakpoint
-CREATE INDEX "audit_events_staff_id_id_index" ON "audit_events" USING btree ("staff_id","id");--> statement-breakpoint
+CREATE INDEX "audit_events_at_id_index" ON "audit_events" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_user_id_at_id_index" ON "audit_events" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_staff_id_at_id_index" ON "audit_events" USING btree ("staff_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_action_at_id_index" ON "audit_events" USING btree ("action","at","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "subscriptions_one_live_index" ON "subscriptions" USING btree ("user_id") WHERE "subscriptions"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "subscriptions_status_next_dispatch_index" ON "subscriptions" USING btree ("status","next_dispatch");--> statement-breakpoint
@@ -231,6 +280,12 @@ CREATE INDEX "kits_not_released_index" ON "kits" USING btree (coalesce(received_
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "result_sets_user_id_sampled_at_index" ON "result_sets" USING btree ("user_id","sampled_at");--> statement-breakpoint
+CREATE INDEX "released_guidance_user_id_index" ON "released_guidance" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "result_revisions_user_id_index" ON "result_revisions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "review_contacts_result_set_id_index" ON "review_contacts" USING btree ("result_set_id");--> statement-breakpoint
+CREATE INDEX "review_contacts_user_id_index" ON "review_contacts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reviews_user_id_index" ON "reviews" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reviews_queue" ON "reviews" USING btree ("urgency" DESC NULLS FIRST,"waiting_since") WHERE "reviews"."waiting_since" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_not_yet_alerted" ON "reviews" USING btree ("waiting_since") WHERE "reviews"."waiting_since" is not null and "reviews"."late_alert_at" is null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_sessions_staff_id_index" ON "staff_sessions" USING btree ("staff_id");

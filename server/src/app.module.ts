@@ -7,6 +7,7 @@ import { NotificationsModule } from './notifications/notifications.module';
 import { ProfileModule } from './profile/profile.module';
 import { ReviewsModule } from './reviews/reviews.module';
 import { SignInModule } from './sign-in/sign-in.module';
+import { StaffModule } from './staff/staff.module';
 import { SyncModule } from './sync/sync.module';
 
 @Module({
@@ -16,6 +17,7 @@ import { SyncModule } from './sync/sync.module';
     ProfileModule,
     KitRoutesModule,
     ReviewsModule,
+    StaffModule,
     SyncModule,
     NotificationsModule,
   ],

@@ -1,5 +1,11 @@
 import { Module } from '@nestjs/common';
+import { AuditTrailService } from './audit-trail.service';
+import { AuditController } from './audit.controller';
 import { AuditService } from './audit.service';
 
-@Module({ providers: [AuditService], exports: [AuditService] })
+@Module({
+  controllers: [AuditController],
+  providers: [AuditService, AuditTrailService],
+  exports: [AuditService],
+})
 export class AuditModule {}

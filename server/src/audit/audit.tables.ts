@@ -20,5 +20,10 @@ export const auditEvents = pgTable(
     /** Names what was acted on when that is not a customer: a lab, a clinic, a colleague. */
     subject: text(),
   },
-  (table) => [index().on(table.userId, table.id), index().on(table.staffId, table.id)],
+  (table) => [
+    index().on(table.at, table.id),
+    index().on(table.userId, table.at, table.id),
+    index().on(table.staffId, table.at, table.id),
+    index().on(table.action, table.at, table.id),
+  ],
 );

@@ -6,9 +6,11 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import { hashOf, randomSecret } from '../access/tokens';
 import { Database, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
-import { ApiError } from '../http/api-error';
+import { ApiError, unavailable } from '../http/api-error';
 import { Jobs } from '../jobs/jobs';
 import { Clock } from '../platform/clock';
+import { Log } from '../platform/log';
+import { type Email, Mailer } from '../platform/mailer';
 import { Settings } from '../platform/settings';
 import { HourlyLimit } from './hourly-limit';
 import { type Audience, signInCodes } from './sign-in.tables';
@@ -35,6 +37,8 @@ export class SignInCodesService {
     private readonly db: Database,
     private readonly vault: Vault,
     private readonly clock: Clock,
+    private readonly mailer: Mailer,
+    private readonly log: Log,
     settings: Settings,
     jobs: Jobs,
   ) {
@@ -66,6 +70,19 @@ export class SignInCodesService {
       .values({ id, audience, email, ...fresh })
       .onConflictDoUpdate({ target: signInCodes.id, set: fresh });
     return { code, linkToken };
+  }
+
+  /** The email is sent here and not from the queue, where the code would have to be stored. */
+  async deliver(email: Email): Promise<void> {
+    try {
+      await this.mailer.send(email);
+    } catch (err) {
+      this.log.error({ err }, 'A sign-in code could not be sent');
+      throw unavailable(
+        'mail_unavailable',
+        "We couldn't send your code. Check the address and try again.",
+      );
+    }
   }
 
   /** Uses the code or link up, and gives the email address that it proves. */

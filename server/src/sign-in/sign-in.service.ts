@@ -4,10 +4,7 @@ import { eq } from 'drizzle-orm';
 import { createToken } from '../access/tokens';
 import { users } from '../account/account.tables';
 import { Database, onlyRow } from '../database/database';
-import { unavailable } from '../http/api-error';
 import { Clock } from '../platform/clock';
-import { Log } from '../platform/log';
-import { Mailer } from '../platform/mailer';
 import { Settings } from '../platform/settings';
 import { SignInCodesService } from './sign-in-codes.service';
 import { sessions } from './sign-in.tables';
@@ -17,13 +14,10 @@ export class SignInService {
   constructor(
     private readonly db: Database,
     private readonly codes: SignInCodesService,
-    private readonly mailer: Mailer,
     private readonly clock: Clock,
     private readonly settings: Settings,
-    private readonly log: Log,
   ) {}
 
-  /** The email is sent here and not from the queue, where the code would have to be stored. */
   async sendCode(email: string, callerIp: string): Promise<void> {
     const { code, linkToken } = await this.codes.issue('customer', email, callerIp);
     const text = [
@@ -31,15 +25,7 @@ export class SignInService {
       `Or open this link on your phone:\n${this.settings.publicUrl}/auth/link?token=${linkToken}`,
       `It works once, for ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this email.`,
     ].join('\n\n');
-    try {
-      await this.mailer.send({ to: email, subject: 'Your Rowan sign-in code', text });
-    } catch (err) {
-      this.log.error({ err }, 'A sign-in code could not be sent');
-      throw unavailable(
-        'mail_unavailable',
-        "We couldn't send your code. Check the address and try again.",
-      );
-    }
+    await this.codes.deliver({ to: email, subject: 'Your Rowan sign-in code', text });
   }
 
   /** The first sign-in from an address creates its account. */
