@@ -20,12 +20,8 @@ export const timeFrameSection = paragraphs(
   '## GP levels',
   'A result takes the highest level among its advice. When that is soon or same day, slower advice loses its own appointment and retest sentences. Warnings about symptoms always stay.',
   table(
-    ['Level', 'The customer reads', 'Slower advice reads instead'],
-    REFERRALS.map((level) => [
-      levelName(level),
-      TIME_FRAMES[level].own,
-      TIME_FRAMES[level].overriding,
-    ]),
+    ['Level', 'The customer reads'],
+    REFERRALS.map((level) => [levelName(level), TIME_FRAMES[level]]),
   ),
 );
 

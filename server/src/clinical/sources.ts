@@ -119,7 +119,7 @@ const CITABLE = {
     seen: 'excerpt',
   },
   'HEARTUK-LPA': {
-    title: 'HEART UK consensus on lipoprotein(a): 2019',
+    title: 'HEART UK consensus on lipoprotein(a), 2019',
     url: 'https://doi.org/10.1016/j.atherosclerosis.2019.10.011',
     seen: 'second-hand',
   },
@@ -129,7 +129,7 @@ const CITABLE = {
     seen: 'second-hand',
   },
   'SFE-ACB': {
-    title: 'UK endocrinology and clinical biochemistry joint statement on male hypogonadism',
+    title: 'Society for Endocrinology: joint statement on low testosterone in men',
     url: 'https://www.endocrinology.org/',
     seen: 'second-hand',
   },
@@ -184,7 +184,7 @@ const CITABLE = {
 /** Where ranges, limits and formulas came from. Customers are never sent to these. */
 const BEHIND_FIGURES = {
   HARMONY: {
-    title: 'Pathology Harmony adult biochemistry intervals: 2011',
+    title: 'Pathology Harmony adult biochemistry intervals, 2011',
     url: 'https://labmed.org.uk/resource/pathology-harmony---biochemistry.html',
     seen: 'second-hand',
   },
@@ -284,26 +284,6 @@ const BEHIND_FIGURES = {
   'NHS-LOTHIAN': {
     title: 'NHS Lothian: iron deficiency anaemia',
     url: 'https://apps.nhslothian.scot/refhelp/guidelines/gastrointestinal/irondeficiencyanaemia/',
-    seen: 'excerpt',
-  },
-  'KIT-GUIDE': {
-    title: 'Slimmr: collecting a finger-prick sample',
-    url: 'https://slimmr.zendesk.com/hc/en-gb/articles/25500455378332-How-do-I-collect-a-sample',
-    seen: 'excerpt',
-  },
-  'KIT-TIMING': {
-    title: 'Thriva: when to take a test',
-    url: 'https://intercom.help/thrivahelpcenter/the-thriva-kit/when-should-i-take-the-test',
-    seen: 'excerpt',
-  },
-  'CLSI-ORDER': {
-    title: 'LabCE: capillary order of draw',
-    url: 'https://www.labce.com/spg860636_order_of_draw.aspx',
-    seen: 'excerpt',
-  },
-  HAEMOLYSIS: {
-    title: 'Haemolysis as an interference factor in clinical chemistry: 1986',
-    url: 'https://pubmed.ncbi.nlm.nih.gov/3711797/',
     seen: 'excerpt',
   },
 } satisfies Record<string, SourceRecord>;

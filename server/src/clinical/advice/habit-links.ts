@@ -1,6 +1,6 @@
 import type { MarkerCode } from '@rowan/core/markers/marker';
 import type { CitableId } from '../sources';
-import { all, figure, habit, not, type Condition } from './conditions';
+import { all, any, figure, habit, high, not, type Condition } from './conditions';
 import { darkMonths, male, overAlcoholGuide, pastSoonThreshold, pregnant } from './terms';
 
 /** One person's results prove no cause, so each says "can" or "is linked with". All are unchecked. */
@@ -140,7 +140,7 @@ export const HABIT_LINKS: HabitLink[] = [
   },
   {
     id: 'I13',
-    when: always,
+    when: not(any(high('total_b12'), high('ferritin'))),
     markers: ['active_b12', 'total_b12', 'ferritin'],
     title: 'If you eat mostly plants',
     says: 'A diet with few or no animal foods can slowly lower {markers}.',

@@ -3,24 +3,16 @@ import type { Rule } from './rule';
 
 export const urgencyOf = (referral: Referral): number => REFERRALS.indexOf(referral);
 
-/** `own` ends advice of that level. `overriding` replaces the next steps of any slower advice. */
-export const TIME_FRAMES: Record<Referral, { own?: string; overriding?: string }> = {
-  none: {},
-  routine: { own: 'Book a routine appointment with your GP.' },
-  soon: {
-    own: 'See your GP within 2 weeks.',
-    overriding: 'Mention this too when you see your GP within 2 weeks.',
-  },
-  same_day: {
-    own: 'Speak to your GP today, or call NHS 111 if you cannot reach them.',
-    overriding: 'Mention this too when you speak to a doctor today.',
-  },
+export const TIME_FRAMES: Record<Referral, string | null> = {
+  none: null,
+  routine: 'Book a routine appointment with your GP.',
+  soon: 'See your GP within 2 weeks, and bring all of your results.',
+  same_day: 'Speak to your GP today, or call NHS 111 if you cannot reach them.',
 };
 
-/** A rule's whole wording, given the most urgent thing in the same result. */
+/** A rule's whole wording. Its next steps give way when something else needs a doctor promptly. */
 export function wordingOf({ says, followUp, warning, gp }: Rule, referral: Referral): string {
-  const ownSteps = [TIME_FRAMES[gp].own, followUp].filter(Boolean);
-  const { overriding } = TIME_FRAMES[referral];
-  const isOverridden = overriding && ownSteps.length > 0 && urgencyOf(gp) < urgencyOf(referral);
-  return [says, ...(isOverridden ? [overriding] : ownSteps), warning].filter(Boolean).join(' ');
+  const isOverridden = urgencyOf(referral) > Math.max(urgencyOf(gp), urgencyOf('routine'));
+  const nextSteps = isOverridden ? [] : [TIME_FRAMES[gp], followUp];
+  return [says, ...nextSteps, warning].filter(Boolean).join(' ');
 }
