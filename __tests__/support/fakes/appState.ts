@@ -1,0 +1,3 @@
+import { NativeEvents } from './events';
+
+export default Object.assign(new NativeEvents(), { currentState: 'active' });

@@ -1,0 +1,3 @@
+import { NativeEvents } from './events';
+
+export default new NativeEvents();

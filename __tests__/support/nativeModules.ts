@@ -1,0 +1,15 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'));
+jest.mock('@react-native-community/datetimepicker', () => require('./fakes/datePicker'));
+jest.mock('@react-native-community/netinfo', () => require('./fakes/netInfo'));
+jest.mock('expo-audio', () => require('./fakes/audio'));
+jest.mock('expo-crypto', () => require('./fakes/crypto'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  ...require('./fakes/linking').linking,
+}));
+jest.mock('react-native/Libraries/AppState/AppState', () => require('./fakes/appState'));
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => require('./fakes/backHandler'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('zustand/vanilla', () => require('./fakes/memory'));

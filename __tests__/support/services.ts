@@ -1,0 +1,20 @@
+import { serverClock } from '@/dev/phone/serverClock';
+import type { Services } from '@/services/services';
+import { phoneFetch } from './network';
+import { world } from './world';
+
+export const keychain = new Map<string, string>();
+
+/** Made afresh for each test, and kept across its relaunches. */
+export function createServices(): Services {
+  return {
+    apiUrl: world.url,
+    fetch: phoneFetch,
+    clock: serverClock,
+    secureStore: {
+      get: async (name) => keychain.get(name) ?? null,
+      set: async (name, value) => void keychain.set(name, value),
+      remove: async (name) => void keychain.delete(name),
+    },
+  };
+}
