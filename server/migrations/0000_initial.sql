@@ -77,6 +77,36 @@ CREATE TABLE "kits" (
 	CONSTRAINT "kits_replacesKitId_unique" UNIQUE("replaces_kit_id")
 );
 --> statement-breakpoint
+CREATE TABLE "lab_answers" (
+	"kit_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed_answers" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lab_codes" (
+	"lab_id" uuid NOT NULL,
+	"lab_code" text NOT NULL,
+	"marker_code" text,
+	CONSTRAINT "lab_codes_lab_id_lab_code_pk" PRIMARY KEY("lab_id","lab_code")
+);
+--> statement-breakpoint
+CREATE TABLE "lab_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"user_id" uuid,
+	"kit_id" text,
+	"resend_key" "bytea" NOT NULL,
+	"status" text NOT NULL,
+	"is_same_day" boolean NOT NULL,
+	"needs_gp" boolean NOT NULL,
+	"sealed_message" "bytea" NOT NULL,
+	"sealed_summary" "bytea" NOT NULL,
+	"sealed_dismissal" "bytea",
+	"sealed_gp_note" "bytea",
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"dismissed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notification_preferences" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"chosen" jsonb NOT NULL
@@ -237,6 +267,12 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_kit_id_kits_id_fk" FOREIGN KEY (
 ALTER TABLE "kits" ADD CONSTRAINT "kits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_replaces_kit_id_kits_id_fk" FOREIGN KEY ("replaces_kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_answers" ADD CONSTRAINT "lab_answers_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_answers" ADD CONSTRAINT "lab_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_codes" ADD CONSTRAINT "lab_codes_lab_id_partners_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_messages" ADD CONSTRAINT "lab_messages_lab_id_partners_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_messages" ADD CONSTRAINT "lab_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_messages" ADD CONSTRAINT "lab_messages_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -277,6 +313,13 @@ CREATE INDEX "kits_not_dispatched_index" ON "kits" USING btree (ordered_at,"id")
 CREATE INDEX "kits_not_delivered_index" ON "kits" USING btree (dispatched_at,"id") WHERE status = 'dispatched' and lost_at is null;--> statement-breakpoint
 CREATE INDEX "kits_not_received_index" ON "kits" USING btree (coalesce(posted_at, collected_at),"id") WHERE (status = 'posted' or (status = 'collected' and collection = 'clinic')) and lost_at is null;--> statement-breakpoint
 CREATE INDEX "kits_not_released_index" ON "kits" USING btree (coalesce(received_at, validating_at, awaiting_gp_at),"id") WHERE status in ('received', 'validating', 'awaiting_gp');--> statement-breakpoint
+CREATE INDEX "lab_answers_user_id_index" ON "lab_answers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "lab_messages_user_id_index" ON "lab_messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "lab_messages_kit_id_received_at_index" ON "lab_messages" USING btree ("kit_id","received_at");--> statement-breakpoint
+CREATE INDEX "lab_messages_resend_key_index" ON "lab_messages" USING btree ("resend_key");--> statement-breakpoint
+CREATE INDEX "lab_messages_open_index" ON "lab_messages" USING btree ("is_same_day" DESC NULLS FIRST,"status","received_at") WHERE "lab_messages"."status" in ('held', 'waiting');--> statement-breakpoint
+CREATE INDEX "lab_messages_dismissed_index" ON "lab_messages" USING btree ("dismissed_at") WHERE "lab_messages"."status" = 'dismissed';--> statement-breakpoint
+CREATE INDEX "lab_messages_needs_gp_index" ON "lab_messages" USING btree ("received_at") WHERE "lab_messages"."needs_gp";--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "result_sets_user_id_sampled_at_index" ON "result_sets" USING btree ("user_id","sampled_at");--> statement-breakpoint

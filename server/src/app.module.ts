@@ -3,6 +3,7 @@ import { AccessService } from './access/access.service';
 import { BillingModule } from './billing/billing.module';
 import { HealthController } from './health/health.controller';
 import { KitRoutesModule } from './kits/kit-routes.module';
+import { LabModule } from './lab/lab.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { ProfileModule } from './profile/profile.module';
 import { ReviewsModule } from './reviews/reviews.module';
@@ -16,6 +17,7 @@ import { SyncModule } from './sync/sync.module';
     SignInModule,
     ProfileModule,
     KitRoutesModule,
+    LabModule,
     ReviewsModule,
     StaffModule,
     SyncModule,

@@ -30,6 +30,10 @@ export const NOT_REPORTED_WORDING: Record<NotReportedReason, { label: string; te
     label: 'Sample contaminated',
     text: 'Something got into the sample, such as gel from the skin or the coating of another tube.',
   },
+  withdrawn: {
+    label: 'Withdrawn by the lab',
+    text: 'The lab has told us that its reading was sent in error, so please do not rely on it.',
+  },
   leaked: {
     label: 'Tube leaked',
     text: 'The tube leaked on its way to the lab, so the sample could not be used.',

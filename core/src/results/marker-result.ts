@@ -11,6 +11,7 @@ export const REJECT_REASONS = [
   'too_old',
   'lipaemic',
   'contaminated',
+  'withdrawn',
   'leaked',
   'expired_tube',
   'unsuitable',

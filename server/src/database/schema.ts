@@ -3,6 +3,7 @@ export * from '../audit/audit.tables';
 export * from '../billing/billing.tables';
 export * from '../billing/payments.tables';
 export * from '../kits/kits.tables';
+export * from '../lab/lab.tables';
 export * from '../notifications/notifications.tables';
 export * from '../partners/partners.tables';
 export * from '../profile/profile.tables';

@@ -1,0 +1,40 @@
+import { kitIdSchema } from '@rowan/core/kits/kit-id';
+import type { LabMessage, LabOrder } from '../readers/message';
+
+/** What one message says about one kit. It is applied whole, or held whole. */
+export interface KitMessage extends LabMessage {
+  kitId: string | null;
+  namesSeveralKits: boolean;
+}
+
+const idsOf = ({ ids, reportIds = [] }: LabOrder): string[] => [...ids, ...reportIds];
+
+/** Each order or sample number that has the shape of a kit ID, and the ID that it spells. */
+export function possibleKitIds(messages: LabMessage[]): Map<string, string> {
+  const written = new Set(messages.flatMap(({ orders }) => orders.flatMap(idsOf)));
+  return new Map(
+    [...written].flatMap((id) => {
+      const { data: kitId } = kitIdSchema.safeParse(id);
+      return kitId ? [[id, kitId] as const] : [];
+    }),
+  );
+}
+
+/** `kitIds` leads from a number as the lab wrote it to a kit that exists. */
+export function splitByKit(message: LabMessage, kitIds: Map<string, string>): KitMessage[] {
+  const kitsOf = (order: LabOrder): Set<string> =>
+    new Set(idsOf(order).flatMap((id) => kitIds.get(id) ?? []));
+
+  const parts = new Map<string | null, KitMessage>();
+  for (const order of message.orders) {
+    const [kitId = null, otherKitId] = kitsOf(order);
+    const part = parts.get(kitId) ?? { ...message, kitId, namesSeveralKits: false, orders: [] };
+    part.orders.push(order);
+    part.namesSeveralKits ||= otherKitId !== undefined;
+    parts.set(kitId, part);
+  }
+  if (parts.size === 0) return [{ ...message, kitId: null, namesSeveralKits: false }];
+  if (parts.size === 1) return [...parts.values()];
+  // Shared text would keep one person's values in another's record after their purge.
+  return [...parts.values()].map((part) => ({ ...part, original: null }));
+}
