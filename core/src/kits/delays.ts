@@ -6,7 +6,7 @@ import type { KitStatus } from './status';
 // All are elapsed hours, and a wait of exactly the limit is still on time.
 export const DISPATCH_HOURS = 72;
 export const IN_THE_POST_HOURS = 5 * 24;
-export const POSTING_HOURS = 24;
+const POSTING_HOURS = 24;
 export const RESULT_HOURS = 48;
 
 const AT_THE_LAB: KitStatus[] = ['received', 'validating', 'awaiting_gp'];
@@ -23,8 +23,9 @@ export interface OverdueKit extends Pick<Kit, 'id' | 'status' | 'collection'> {
   hoursWaiting: number;
 }
 
-export function isLateToPost(kit: Pick<Kit, 'collectedAt'>, postedAt: Date | Instant): boolean {
-  return kit.collectedAt !== null && hoursBetween(kit.collectedAt, postedAt) > POSTING_HOURS;
+export function isLateToPost({ collectedAt, postedAt }: Kit): boolean {
+  if (!collectedAt || !postedAt) return false;
+  return hoursBetween(collectedAt, postedAt) > POSTING_HOURS;
 }
 
 export function areResultsLate(kit: Kit, now: Date): boolean {

@@ -1,4 +1,4 @@
-import { reportedCodes } from '../markers/selection';
+import { measuredCodes, reportedCodes } from '../markers/selection';
 import type { Kit } from './kit';
 
 /** A free kit can fail too. Without a limit, reporting each one lost would give endless tests. */
@@ -10,8 +10,13 @@ export interface FreeKitOffer {
   markerCodes: string[];
 }
 
+/** A correction can withdraw every value of a kit that has already been released. */
+export function isRejected({ status, markerCodes, failedMarkers }: Kit): boolean {
+  return status === 'rejected' || failedMarkers.length >= measuredCodes(markerCodes).length;
+}
+
 export function hasFailed(kit: Kit): boolean {
-  return kit.status === 'rejected' || kit.lostAt !== null;
+  return isRejected(kit) || kit.lostAt !== null;
 }
 
 export function freeKitOffer(kit: Kit): FreeKitOffer | null {

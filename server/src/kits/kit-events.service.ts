@@ -2,11 +2,12 @@ import { Injectable } from '@nestjs/common';
 import type { LabEvent, ShipperEvent } from '@rowan/core/kits/inputs';
 import type { KitStatus } from '@rowan/core/kits/status';
 import type { PartnerRole } from '@rowan/core/roles';
+import { whenOrdered } from '@rowan/core/kits/step-time';
 import { Database } from '../database/database';
 import { conflict } from '../http/api-error';
 import { Clock } from '../platform/clock';
+import { checkedTime } from './checked-time';
 import { KitsService } from './kits.service';
-import { checkedTime, whenOrdered } from './step-time';
 
 export interface EventReceipt {
   kitId: string;

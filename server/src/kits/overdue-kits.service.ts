@@ -9,7 +9,7 @@ import {
   type OverdueKit,
   RESULT_HOURS,
 } from '@rowan/core/kits/delays';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { users } from '../account/account.tables';
 import { Database } from '../database/database';

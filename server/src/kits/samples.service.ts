@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { KitUpdate } from '@rowan/core/kits/inputs';
 import type { Kit } from '@rowan/core/kits/kit';
+import { whenOrdered } from '@rowan/core/kits/step-time';
 import { Database, type Transaction } from '../database/database';
 import { Clock } from '../platform/clock';
+import { checkedTime } from './checked-time';
 import { KitReader } from './kit-reader.service';
 import { KitsService } from './kits.service';
 import type { KitRow } from './kits.tables';
-import { checkedTime, whenOrdered } from './step-time';
 
 type Update<Status> = Extract<KitUpdate, { status: Status }>;
 

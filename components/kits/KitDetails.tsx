@@ -1,0 +1,19 @@
+import { formatKitId } from '@rowan/core/kits/kit-id';
+import type { Kit } from '@rowan/core/kits/kit';
+import type { ReactNode } from 'react';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { listMarkers } from './wording';
+
+export function KitDetails({ kit }: { kit: Kit }): ReactNode {
+  return (
+    <ListGroup title="This kit">
+      <ListRow title="Kit ID" value={formatKitId(kit.id)} />
+      <ListRow title="Tests" description={listMarkers(kit.markerCodes)} />
+      <ListRow
+        title="Delivery address"
+        description={`${kit.address.line1}, ${kit.address.postcode}`}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Kit } from '@rowan/core/kits/kit';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { goBack } from '@/components/navigation/goBack';
+import { Awaiting } from '@/components/ui/Awaiting';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { refresh } from '@/services/sync';
+import { kitsStore } from '@/stores/kits';
+
+/** Finds the kit that the route names, and stands in for its screen until then. */
+export function WithKit({ children }: { children: (kit: Kit) => ReactNode }): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const kit = useStore(kitsStore, ({ data }) => data?.find((candidate) => candidate.id === id));
+  return kit ? children(kit) : <MissingKit />;
+}
+
+/** A notification can name a kit that is newer than the cache, so the server is asked first. */
+function MissingKit(): ReactNode {
+  const error = useStore(kitsStore, (state) => state.error);
+  const [hasAsked, setHasAsked] = useState(false);
+  useEffect(() => void refresh().then(() => setHasAsked(true)), []);
+
+  return (
+    <Screen title="Your kit">
+      {hasAsked && !error ? (
+        <EmptyState
+          drawing="kit"
+          title="We couldn't find that kit"
+          message="Check that you're signed in with the email address that ordered it."
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      ) : (
+        <Awaiting store={kitsStore} />
+      )}
+    </Screen>
+  );
+}
