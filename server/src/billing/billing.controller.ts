@@ -4,7 +4,6 @@ import {
   type PaidOrder,
   paidOrderSchema,
   type Quote,
-  quoteFor,
   type TestPackage,
   testPackageSchema,
 } from '@rowan/core/billing/order';
@@ -36,8 +35,11 @@ export class BillingController {
   @Post('orders/quote')
   @HttpCode(200)
   @Allow('customer')
-  quote(@Body({ schema: testPackageSchema }) testPackage: TestPackage): Quote {
-    return quoteFor(testPackage);
+  quote(
+    @Who() customer: Caller,
+    @Body({ schema: testPackageSchema }) testPackage: TestPackage,
+  ): Promise<Quote> {
+    return this.orders.quote(customer.id, testPackage);
   }
 
   @Post('orders')

@@ -1,10 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { type Order, orderOf, type PaidOrder } from '@rowan/core/billing/order';
+import {
+  type Order,
+  orderOf,
+  type PaidOrder,
+  type Quote,
+  quoteFor,
+  type TestPackage,
+} from '@rowan/core/billing/order';
 import type { PlacedOrder } from '@rowan/core/billing/subscription';
 import { pricePence } from '@rowan/core/markers/price';
 import { measuredCodes } from '@rowan/core/markers/selection';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { users } from '../account/account.tables';
 import { Database, type Transaction } from '../database/database';
 import { type ApiError, conflict } from '../http/api-error';
 import { KitReader } from '../kits/kit-reader.service';
@@ -13,7 +21,7 @@ import { Log } from '../platform/log';
 import { ProfileService } from '../profile/profile.service';
 import { isPending, Ledger } from './ledger.service';
 import * as messages from './messages';
-import { answerOf, paymentDeclined } from './payment-errors';
+import { accountLeaving, answerOf, paymentDeclined } from './payment-errors';
 import { type Approved, type Outcome, PaymentGateway } from './payment-gateway';
 import { type PaymentRow, payments } from './payments.tables';
 import { RefundsService } from './refunds.service';
@@ -40,6 +48,13 @@ export class OrdersService {
     private readonly profiles: ProfileService,
     private readonly notifications: NotificationsService,
   ) {}
+
+  /** The phone asks this before it takes any money. */
+  async quote(userId: string, testPackage: TestPackage): Promise<Quote> {
+    const isLeaving = and(eq(users.id, userId), isNotNull(users.deletionRequestedAt));
+    if (await this.db.$count(users, isLeaving)) throw accountLeaving();
+    return quoteFor(testPackage);
+  }
 
   /** The answer is read back from the ledger, so the same request always gets the same one. */
   async place(userId: string, order: PaidOrder): Promise<PlacedOrder> {
@@ -107,7 +122,7 @@ export class OrdersService {
     { userId, amountPence }: PaymentRow,
     taken: Approved,
   ): Promise<string | null> {
-    if (payer.isLeaving) return 'You can’t order while your account is being deleted.';
+    if (payer.isLeaving) return accountLeaving().message;
     if (taken.amountPence !== amountPence) return 'The amount paid didn’t match the price.';
     if (!(await this.profiles.find(userId, tx))) return 'We need your health profile first.';
     const latest = await this.subscriptions.latest(tx, userId);

@@ -1,5 +1,12 @@
-import { ApiError, unavailable } from '../http/api-error';
+import { ApiError, conflict, unavailable } from '../http/api-error';
 import type { Log } from '../platform/log';
+
+export function accountLeaving(): ApiError {
+  return conflict(
+    'deletion_requested',
+    'We can’t take a payment while your account is being deleted.',
+  );
+}
 
 export function paymentDeclined(reason: string): ApiError {
   return new ApiError(402, { code: 'payment_declined', message: reason });

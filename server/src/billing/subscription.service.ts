@@ -8,16 +8,22 @@ import { conflict, notFound } from '../http/api-error';
 import { KitsService } from '../kits/kits.service';
 import { NotificationsService } from '../notifications/notifications.service';
 import { Clock } from '../platform/clock';
+import { HourlyLimit } from '../sign-in/hourly-limit';
 import * as messages from './messages';
-import { paymentDeclined } from './payment-errors';
+import { accountLeaving, paymentDeclined } from './payment-errors';
 import { RefundsService } from './refunds.service';
 import { RenewalsService } from './renewals.service';
 import { SubscriptionRecords } from './subscription-records.service';
+
+// Card issuers count repeated declines against a merchant.
+const RETRIES_PER_HOUR = 10;
 
 type Upkeep = (tx: Transaction, subscription: Subscription, today: CalendarDate) => Promise<void>;
 
 @Injectable()
 export class SubscriptionService {
+  private readonly retryLimit: HourlyLimit;
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -26,7 +32,9 @@ export class SubscriptionService {
     private readonly refunds: RefundsService,
     private readonly kits: KitsService,
     private readonly notifications: NotificationsService,
-  ) {}
+  ) {
+    this.retryLimit = new HourlyLimit(db, 'payment_retry', RETRIES_PER_HOUR);
+  }
 
   async get(userId: string, db: Executor = this.db): Promise<Subscription> {
     const subscription = await this.records.latest(db, userId);
@@ -36,7 +44,8 @@ export class SubscriptionService {
 
   async act(userId: string, request: SubscriptionAction): Promise<Subscription> {
     const subscription = await this.db.transaction(async (tx) => {
-      await this.records.lockCustomer(tx, userId);
+      const { isLeaving } = await this.records.lockCustomer(tx, userId);
+      if (isLeaving && request.action === 'retry') throw accountLeaving();
       const before = await this.get(userId, tx);
       const today = londonDate(this.clock.now());
       const refusal = refusalOf(before, request, today);
@@ -85,6 +94,7 @@ export class SubscriptionService {
   }
 
   private async retry(id: string): Promise<Subscription> {
+    await this.retryLimit.count(id);
     const outcome = await this.renewals.retryNow(id);
     if (outcome && 'declined' in outcome) throw paymentDeclined(outcome.reason);
 
