@@ -9,7 +9,10 @@ export const AUDIT_ACTIONS = {
 
   kit_marked_lost: 'Marked a kit as lost in the post',
 
+  booking_viewed: 'Looked up a clinic booking',
   booking_checked_in: 'Checked in a clinic booking',
+  clinic_added: 'Added a clinic',
+  clinic_changed: 'Changed a clinic',
 
   staff_added: 'Added a member of staff',
   staff_changed: 'Changed a member of staff',

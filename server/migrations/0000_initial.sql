@@ -51,6 +51,30 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_paymentRef_unique" UNIQUE("payment_ref")
 );
 --> statement-breakpoint
+CREATE TABLE "clinic_bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kit_id" text NOT NULL,
+	"clinic_id" uuid NOT NULL,
+	"slot_start" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"code" text NOT NULL,
+	"booked_at" timestamp (3) with time zone NOT NULL,
+	"follow_up_at" timestamp (3) with time zone,
+	CONSTRAINT "clinic_bookings_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "clinics" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"address" jsonb NOT NULL,
+	"slot_minutes" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"hours" jsonb NOT NULL,
+	"closed_dates" jsonb NOT NULL,
+	"is_open" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "kits" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -264,6 +288,9 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_bookings" ADD CONSTRAINT "clinic_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_bookings" ADD CONSTRAINT "clinic_bookings_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clinic_bookings" ADD CONSTRAINT "clinic_bookings_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_replaces_kit_id_kits_id_fk" FOREIGN KEY ("replaces_kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -307,6 +334,11 @@ CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id");--> 
 CREATE INDEX "payments_subscription_id_index" ON "payments" USING btree ("subscription_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_pending_index" ON "payments" USING btree ("subscription_id") WHERE "payments"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_refund_due_index" ON "payments" USING btree ("id") WHERE "payments"."status" = 'refund_due';--> statement-breakpoint
+CREATE INDEX "clinic_bookings_user_id_index" ON "clinic_bookings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "clinic_bookings_kit_id_index" ON "clinic_bookings" USING btree ("kit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_booking_a_kit" ON "clinic_bookings" USING btree ("kit_id") WHERE "clinic_bookings"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "clinic_bookings_clinic_id_slot_start_index" ON "clinic_bookings" USING btree ("clinic_id","slot_start") WHERE "clinic_bookings"."status" = 'booked';--> statement-breakpoint
+CREATE INDEX "clinic_bookings_follow_up_at_index" ON "clinic_bookings" USING btree ("follow_up_at") WHERE "clinic_bookings"."status" = 'booked';--> statement-breakpoint
 CREATE INDEX "kits_user_id_ordered_at_index" ON "kits" USING btree ("user_id","ordered_at");--> statement-breakpoint
 CREATE INDEX "kits_subscription_id_index" ON "kits" USING btree ("subscription_id");--> statement-breakpoint
 CREATE INDEX "kits_not_dispatched_index" ON "kits" USING btree (ordered_at,"id") WHERE status = 'ordered';--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccessService } from './access/access.service';
 import { BillingModule } from './billing/billing.module';
+import { ClinicsModule } from './clinics/clinics.module';
 import { HealthController } from './health/health.controller';
 import { KitRoutesModule } from './kits/kit-routes.module';
 import { LabModule } from './lab/lab.module';
@@ -22,6 +23,7 @@ import { SyncModule } from './sync/sync.module';
     StaffModule,
     SyncModule,
     NotificationsModule,
+    ClinicsModule,
   ],
   controllers: [HealthController],
   providers: [AccessService],

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 // No 0, 1, I, L or O. With a prime number of characters, the check catches every single slip
 // and every swapped pair.
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const RANDOM_LENGTH = 8;
 const SHAPE = new RegExp(`^[${ALPHABET}]{${RANDOM_LENGTH + 1}}$`);
 const MISTYPED = "That kit ID doesn't look right. Check the nine characters on the label.";
@@ -23,9 +23,11 @@ export function createKitId(randomBelow: (limit: number) => number): string {
 }
 
 /** Case, spaces and hyphens don't matter. */
+export const tidyCode = (typed: string): string => typed.replace(/[\s\p{Pd}]/gu, '').toUpperCase();
+
 export const kitIdSchema = z
   .string(MISTYPED)
-  .overwrite((typed) => typed.replace(/[\s\p{Pd}]/gu, '').toUpperCase())
+  .overwrite(tidyCode)
   .refine((id) => SHAPE.test(id) && withCheckCharacter(id.slice(0, -1)) === id, MISTYPED);
 
 /** As it is printed on the label: in threes. */

@@ -1,5 +1,6 @@
 import type { Address } from '../address';
 import type { CalendarDate, Instant } from '../calendar';
+import type { ClinicBooking } from '../clinics/booking';
 import type { RejectReason } from '../results/marker-result';
 import type { PreTestAnswers } from './answers';
 import type { KitStatus } from './status';
@@ -38,6 +39,10 @@ export interface Kit {
   /** 0 for a paid kit, 1 for its free replacement, 2 for the replacement of that. */
   freeKitNumber: number;
   replacedByKitId: string | null;
+
+  clinicBookingId: string | null;
+  /** Carried by the kit so that its QR code shows offline. A cancelled booking is left out. */
+  booking: ClinicBooking | null;
 
   /** Days without post, carried by a home kit until it is posted so that the guide works offline. */
   bankHolidays: CalendarDate[];

@@ -2,6 +2,7 @@ export * from '../account/account.tables';
 export * from '../audit/audit.tables';
 export * from '../billing/billing.tables';
 export * from '../billing/payments.tables';
+export * from '../clinics/clinics.tables';
 export * from '../kits/kits.tables';
 export * from '../lab/lab.tables';
 export * from '../notifications/notifications.tables';

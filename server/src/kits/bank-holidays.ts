@@ -37,3 +37,7 @@ export function bankHolidaysFrom(start: CalendarDate, postcode: string): Calenda
   ]);
   return [...new Set(days)].filter((day) => day >= start).sort();
 }
+
+export function isBankHoliday(day: CalendarDate, postcode: string): boolean {
+  return holidaysIn(nationOf(postcode), Number(day.slice(0, 4))).includes(day);
+}

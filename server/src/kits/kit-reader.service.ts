@@ -6,6 +6,13 @@ import { toPounds } from '@rowan/core/money';
 import { REJECT_REASONS } from '@rowan/core/results/marker-result';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { isNotCancelled, toClinicBooking } from '../clinics/booking-rows';
+import {
+  type BookingRow,
+  clinicBookings,
+  type ClinicRow,
+  clinics,
+} from '../clinics/clinics.tables';
 import { Database, type Executor } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { notFound } from '../http/api-error';
@@ -15,6 +22,14 @@ import { KitsService } from './kits.service';
 import { type KitRow, kits } from './kits.tables';
 
 type ResultSetRow = typeof resultSets.$inferSelect;
+
+interface JoinedRow {
+  kit: KitRow;
+  resultSet: ResultSetRow | null;
+  replacedByKitId: string | null;
+  booking: BookingRow | null;
+  clinic: ClinicRow | null;
+}
 
 const replacements = alias(kits, 'replacements');
 
@@ -41,16 +56,24 @@ export class KitReader {
 
   private async read(db: Executor, where: SQL | undefined): Promise<Kit[]> {
     const rows = await db
-      .select({ kit: kits, resultSet: resultSets, replacedByKitId: replacements.id })
+      .select({
+        kit: kits,
+        resultSet: resultSets,
+        replacedByKitId: replacements.id,
+        booking: clinicBookings,
+        clinic: clinics,
+      })
       .from(kits)
       .leftJoin(resultSets, eq(resultSets.kitId, kits.id))
       .leftJoin(replacements, eq(replacements.replacesKitId, kits.id))
+      .leftJoin(clinicBookings, and(eq(clinicBookings.kitId, kits.id), isNotCancelled))
+      .leftJoin(clinics, eq(clinics.id, clinicBookings.clinicId))
       .where(where)
       .orderBy(desc(kits.orderedAt), desc(kits.freeKitNumber));
-    return rows.map((row) => this.toKit(row.kit, row.resultSet, row.replacedByKitId));
+    return rows.map((row) => this.toKit(row));
   }
 
-  private toKit(kit: KitRow, resultSet: ResultSetRow | null, replacedByKitId: string | null): Kit {
+  private toKit({ kit, resultSet, replacedByKitId, booking, clinic }: JoinedRow): Kit {
     const address = this.kits.addressOf(kit);
     const isYetToPost = kit.collection === 'home' && !hasReached(kit.status, 'posted');
     return {
@@ -77,6 +100,8 @@ export class KitReader {
       resultSetId: resultSet?.id ?? null,
       freeKitNumber: kit.freeKitNumber,
       replacedByKitId,
+      clinicBookingId: booking?.id ?? null,
+      booking: booking && clinic && toClinicBooking(booking, clinic),
       bankHolidays: isYetToPost
         ? bankHolidaysFrom(londonDate(kit.orderedAt), address.postcode)
         : [],

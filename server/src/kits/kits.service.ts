@@ -6,6 +6,7 @@ import { createKitId } from '@rowan/core/kits/kit-id';
 import { hasReached, KIT_STEPS, type KitStep, maySet } from '@rowan/core/kits/status';
 import type { Role } from '@rowan/core/roles';
 import { and, eq, isNull } from 'drizzle-orm';
+import { cancelBookingsOf } from '../clinics/booking-rows';
 import { onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { conflict, invalidField, notFound } from '../http/api-error';
@@ -89,7 +90,8 @@ export class KitsService {
     return this.update(tx, kit, { sealedAnswers });
   }
 
-  markLost(tx: Transaction, kit: KitRow): Promise<KitRow> {
+  async markLost(tx: Transaction, kit: KitRow): Promise<KitRow> {
+    await cancelBookingsOf(tx, [kit.id]);
     return this.update(tx, kit, { lostAt: this.clock.now() });
   }
 
@@ -105,8 +107,8 @@ export class KitsService {
   }
 
   /** Gives the kits to refund. A free replacement is still owed, so it is left alone. */
-  cancelUndispatched(tx: Transaction, subscriptionId: string): Promise<KitRow[]> {
-    return tx
+  async cancelUndispatched(tx: Transaction, subscriptionId: string): Promise<KitRow[]> {
+    const cancelled = await tx
       .update(kits)
       .set({ status: 'cancelled' })
       .where(
@@ -117,6 +119,11 @@ export class KitsService {
         ),
       )
       .returning();
+    await cancelBookingsOf(
+      tx,
+      cancelled.map(({ id }) => id),
+    );
+    return cancelled;
   }
 
   markerCodesOf(kit: KitRow): string[] {

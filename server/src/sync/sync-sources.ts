@@ -6,6 +6,9 @@ import * as tables from '../database/schema';
 const rowsOwnedBy = (owner: AnyPgColumn): SQL =>
   sql`${owner.table} where ${eq(owner, sql.placeholder('userId'))}`;
 
+const bookings = rowsOwnedBy(tables.clinicBookings.userId);
+const bookedClinics = sql`${tables.clinics} where id in (select clinic_id from ${bookings})`;
+
 /** The rows that each area's answer is made from. A change to any of them gives a new version. */
 export const SYNC_SOURCES: Record<SyncArea, SQL[]> = {
   account: [rowsOwnedBy(tables.users.id)],
@@ -14,7 +17,7 @@ export const SYNC_SOURCES: Record<SyncArea, SQL[]> = {
 
   subscription: [rowsOwnedBy(tables.subscriptions.userId), rowsOwnedBy(tables.payments.userId)],
 
-  kits: [rowsOwnedBy(tables.kits.userId)],
+  kits: [rowsOwnedBy(tables.kits.userId), bookings, bookedClinics],
 
   results: [rowsOwnedBy(tables.resultSets.userId)],
 
