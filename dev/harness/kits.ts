@@ -1,5 +1,6 @@
 import type { PreTestAnswers } from '@rowan/core/kits/answers';
 import type { Kit } from '@rowan/core/kits/kit';
+import type { RejectReason } from '@rowan/core/results/marker-result';
 import type { Customer } from './customers';
 import type { World } from './world';
 
@@ -37,4 +38,13 @@ export async function postKit(
 export async function receiveKit(world: World, kit: KitRef): Promise<void> {
   const lab = await world.as('lab');
   await lab.post('/lab/events', { kitId: kit.id, status: 'received' });
+}
+
+export async function rejectKit(
+  world: World,
+  kit: KitRef,
+  rejectReason?: RejectReason,
+): Promise<void> {
+  const lab = await world.as('lab');
+  await lab.post('/lab/events', { kitId: kit.id, status: 'rejected', rejectReason });
 }

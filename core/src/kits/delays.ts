@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { hoursBetween, type Instant } from '../calendar';
+import { RESULTS_TARGET_HOURS } from '../reviews/review';
 import type { Kit } from './kit';
 import type { KitStatus } from './status';
 
@@ -7,7 +8,6 @@ import type { KitStatus } from './status';
 export const DISPATCH_HOURS = 72;
 export const IN_THE_POST_HOURS = 5 * 24;
 const POSTING_HOURS = 24;
-export const RESULT_HOURS = 48;
 
 const AT_THE_LAB: KitStatus[] = ['received', 'validating', 'awaiting_gp'];
 
@@ -29,9 +29,9 @@ export function isLateToPost({ collectedAt, postedAt }: Kit): boolean {
 }
 
 export function areResultsLate(kit: Kit, now: Date): boolean {
-  const arrivedAt = kit.receivedAt ?? kit.validatingAt ?? kit.awaitingGpAt;
+  const arrivedAt = kit.receivedAt ?? kit.validatingAt;
   if (!arrivedAt || !AT_THE_LAB.includes(kit.status)) return false;
-  return hoursBetween(arrivedAt, now) > RESULT_HOURS;
+  return hoursBetween(arrivedAt, now) > RESULTS_TARGET_HOURS;
 }
 
 function inThePostSince(kit: Kit): Instant | null {

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { AuditModule } from '../audit/audit.module';
 import { NotificationsModule } from '../notifications/notifications.module';
+import { ProfileModule } from '../profile/profile.module';
+import { ReviewsModule } from '../reviews/reviews.module';
 import { KitEventsService } from './kit-events.service';
 import { KitsController } from './kits.controller';
 import { KitsModule } from './kits.module';
@@ -13,7 +15,7 @@ import { StaffKitsController } from './staff-kits.controller';
 
 /** Apart from KitsModule because these routes call on reviews, which themselves build on kits. */
 @Module({
-  imports: [KitsModule, NotificationsModule, AuditModule],
+  imports: [KitsModule, NotificationsModule, AuditModule, ProfileModule, ReviewsModule],
   controllers: [KitsController, PartnerKitsController, StaffKitsController],
   providers: [
     SamplesService,

@@ -21,7 +21,7 @@ export const WAITS: Record<Delay, { applies: SQL; since: SQL }> = {
   },
   not_released: {
     applies: sql`status in ('received', 'validating', 'awaiting_gp')`,
-    since: sql`coalesce(received_at, validating_at, awaiting_gp_at)`,
+    since: sql`coalesce(received_at, validating_at)`,
   },
 };
 

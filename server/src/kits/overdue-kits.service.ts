@@ -7,8 +7,8 @@ import {
   IN_THE_POST_HOURS,
   MOST_OVERDUE_LISTED,
   type OverdueKit,
-  RESULT_HOURS,
 } from '@rowan/core/kits/delays';
+import { RESULTS_TARGET_HOURS } from '@rowan/core/reviews/review';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { users } from '../account/account.tables';
@@ -20,7 +20,7 @@ const HOURS_ALLOWED: Record<Delay, number> = {
   not_dispatched: DISPATCH_HOURS,
   not_delivered: IN_THE_POST_HOURS,
   not_received: IN_THE_POST_HOURS,
-  not_released: RESULT_HOURS,
+  not_released: RESULTS_TARGET_HOURS,
 };
 
 @Injectable()

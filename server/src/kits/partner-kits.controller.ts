@@ -30,13 +30,13 @@ export class PartnerKitsController {
   recordShipperEvent(
     @Body({ schema: shipperEventSchema }) event: ShipperEvent,
   ): Promise<EventReceipt> {
-    return this.events.record('shipper', event);
+    return this.events.fromShipper(event);
   }
 
   @Post('lab/events')
   @HttpCode(200)
   @Allow('lab')
   recordLabEvent(@Body({ schema: labEventSchema }) event: LabEvent): Promise<EventReceipt> {
-    return this.events.record('lab', event);
+    return this.events.fromLab(event);
   }
 }

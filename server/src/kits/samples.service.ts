@@ -4,6 +4,7 @@ import type { Kit } from '@rowan/core/kits/kit';
 import { whenOrdered } from '@rowan/core/kits/step-time';
 import { Database, type Transaction } from '../database/database';
 import { Clock } from '../platform/clock';
+import { RevisionsService } from '../reviews/revisions.service';
 import { checkedTime } from './checked-time';
 import { KitReader } from './kit-reader.service';
 import { KitsService } from './kits.service';
@@ -19,6 +20,7 @@ export class SamplesService {
     private readonly clock: Clock,
     private readonly kits: KitsService,
     private readonly reader: KitReader,
+    private readonly revisions: RevisionsService,
   ) {}
 
   record(userId: string, kitId: string, update: KitUpdate): Promise<Kit> {
@@ -36,7 +38,8 @@ export class SamplesService {
       ? checkedTime('collectedAt', update.collectedAt, whenOrdered(kit), now)
       : (kit.postedAt ?? kit.receivedAt ?? now);
     const collected = await this.kits.advance(tx, kit, 'customer', 'collected', at);
-    await this.kits.fillInAnswers(tx, collected, update.answers);
+    const answered = await this.kits.fillInAnswers(tx, collected, update.answers);
+    await this.revisions.reassess(tx, answered);
   }
 
   private async post(tx: Transaction, kit: KitRow, update: Update<'posted'>): Promise<void> {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { DraftMarkerResult } from '@rowan/core/results/marker-result';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { urgencyOf } from '../clinical/advice/time-frames';
 import { onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
@@ -41,6 +41,28 @@ export class RevisionsService {
 
     if (!set.releasedAt) await this.awaitGp(tx, kit, set);
     await this.joinQueue(tx, kit, set, review, markers);
+  }
+
+  /** An offline phone can report a collection after the lab, and its answers can change the urgency. */
+  async reassess(tx: Transaction, kit: KitRow): Promise<void> {
+    if (!kit.collectedAt) return;
+    const [set] = await tx
+      .update(resultSets)
+      .set({ sampledAt: kit.collectedAt })
+      .where(and(eq(resultSets.kitId, kit.id), isNull(resultSets.releasedAt)))
+      .returning();
+    if (set?.status !== 'awaiting_gp') return;
+
+    const review = await tx
+      .select()
+      .from(reviews)
+      .where(eq(reviews.resultSetId, set.id))
+      .then(onlyRow);
+    const [markers = []] = await this.files.lastTwoAnswers(tx, set.id);
+    const { guidance } = propose(await this.files.evidenceFor(tx, kit, set, markers));
+    if (urgencyOf(guidance.referral) !== review.urgency) {
+      await this.joinQueue(tx, kit, set, review, markers);
+    }
   }
 
   private async resultSetOf(tx: Transaction, kit: KitRow): Promise<ResultSetRow> {

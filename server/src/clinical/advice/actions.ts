@@ -1,3 +1,4 @@
+import { ASK_ABOUT_PREGNANCY_UNDER } from '@rowan/core/kits/questions';
 import type { Cadence, ProposedAction } from '@rowan/core/results/guidance';
 import { all, figure } from './conditions';
 import { female } from './terms';
@@ -78,7 +79,7 @@ export const ACTIONS: Record<ActionCode, Action> = TABLE;
 export const ACTION_CODES = Object.keys(ACTIONS) as ActionCode[];
 
 export const PREGNANCY_CAUTION = {
-  when: all(female, figure('age', '<', 56), {
+  when: all(female, figure('age', '<', ASK_ABOUT_PREGNANCY_UNDER), {
     words: 'the pregnancy question was not answered',
     holds: ({ answers }) => answers.pregnant === null,
   }),
