@@ -1,5 +1,6 @@
 import type { StaffRole } from '@rowan/core/roles';
-import type { SecondStep, StaffSession } from '@rowan/core/staff/sign-in';
+import type { SignedIn } from '@rowan/core/sign-in';
+import type { SecondStep } from '@rowan/core/staff/sign-in';
 import type { StaffMember } from '@rowan/core/staff/staff';
 import { Client } from './client';
 import { emailedCode, newEmail } from './customers';
@@ -28,6 +29,6 @@ export async function authenticatorCode(world: World, email: string): Promise<st
 export async function signInStaff(world: World, email: string): Promise<Client> {
   const { ticket } = await passEmailStep(world, email);
   const code = await authenticatorCode(world, email);
-  const { token } = await world.post<StaffSession>('/staff/auth/authenticator', { ticket, code });
+  const { token } = await world.post<SignedIn>('/staff/auth/authenticator', { ticket, code });
   return new Client(world.url, token);
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { sixDigitCode } from '../fields';
-import type { StaffMember } from './staff';
 
 export const STAFF_SESSION_HOURS = 12;
 
@@ -16,8 +15,3 @@ export const authenticatorCodeSchema = z.object({
   code: sixDigitCode,
 });
 export type AuthenticatorCode = z.infer<typeof authenticatorCodeSchema>;
-
-export interface StaffSession {
-  token: string;
-  member: StaffMember;
-}

@@ -2,6 +2,7 @@ import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
 import {
   type CodeRequest,
   codeRequestSchema,
+  type SignedIn,
   type TypedCode,
   typedCodeSchema,
 } from '@rowan/core/sign-in';
@@ -9,7 +10,6 @@ import {
   type AuthenticatorCode,
   authenticatorCodeSchema,
   type SecondStep,
-  type StaffSession,
 } from '@rowan/core/staff/sign-in';
 import { STAFF_ROLES } from '@rowan/core/roles';
 import { Allow, type Caller, Public, Who } from '../access/allow';
@@ -41,7 +41,7 @@ export class StaffSignInController {
   @HttpCode(200)
   authenticator(
     @Body({ schema: authenticatorCodeSchema }) proof: AuthenticatorCode,
-  ): Promise<StaffSession> {
+  ): Promise<SignedIn> {
     return this.signIn.verifyAuthenticator(proof);
   }
 

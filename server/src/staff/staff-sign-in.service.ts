@@ -1,22 +1,25 @@
 import { Injectable } from '@nestjs/common';
-import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS, type TypedCode } from '@rowan/core/sign-in';
+import {
+  CODE_LIFETIME_MINUTES,
+  MAX_CODE_ATTEMPTS,
+  type SignedIn,
+  type TypedCode,
+} from '@rowan/core/sign-in';
 import {
   type AuthenticatorCode,
   type SecondStep,
   STAFF_SESSION_HOURS,
-  type StaffSession,
 } from '@rowan/core/staff/sign-in';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, inArray, isNull, lt, lte, type SQL } from 'drizzle-orm';
 import { createToken, hashOf, randomSecret } from '../access/tokens';
-import { Database, type Executor, onlyRow, type Transaction } from '../database/database';
+import { Database, type Executor, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { ApiError, invalidField } from '../http/api-error';
 import { Clock } from '../platform/clock';
 import { SignInCodesService } from '../sign-in/sign-in-codes.service';
 import { enrolmentUri, newAuthenticatorKey, stepOf } from './authenticator';
-import { toStaffMember } from './staff.service';
 import { staff, type StaffRow, staffSessions, staffSignIns } from './staff.tables';
 
 const NO_ACCOUNT = {
@@ -73,7 +76,7 @@ export class StaffSignInService {
     });
   }
 
-  async verifyAuthenticator(proof: AuthenticatorCode): Promise<StaffSession> {
+  async verifyAuthenticator(proof: AuthenticatorCode): Promise<SignedIn> {
     // A refusal is thrown after the transaction, so that the wrong try is not rolled back.
     const outcome = await this.db.transaction((tx) => this.attempt(tx, proof));
     if (outcome instanceof ApiError) throw outcome;
@@ -87,7 +90,7 @@ export class StaffSignInService {
   private async attempt(
     tx: Transaction,
     { ticket, code }: AuthenticatorCode,
-  ): Promise<StaffSession | ApiError> {
+  ): Promise<SignedIn | ApiError> {
     const isLive = and(
       eq(staffSignIns.ticketHash, hashOf(ticket)),
       gt(staffSignIns.expiresAt, this.clock.now()),
@@ -114,15 +117,13 @@ export class StaffSignInService {
     staffId: string,
     key: string,
     lastCodeStep: number,
-  ): Promise<StaffSession> {
+  ): Promise<SignedIn> {
     const now = this.clock.now();
     const sealedAuthenticatorKey = this.vault.seal(staff.sealedAuthenticatorKey, staffId, key);
-    const member = await tx
+    await tx
       .update(staff)
       .set({ sealedAuthenticatorKey, lastCodeStep })
-      .where(eq(staff.id, staffId))
-      .returning()
-      .then(onlyRow);
+      .where(eq(staff.id, staffId));
     await tx.delete(staffSignIns).where(eq(staffSignIns.staffId, staffId));
     await tx
       .delete(staffSessions)
@@ -131,7 +132,7 @@ export class StaffSignInService {
     const { token, tokenHash } = createToken('staff');
     const expiresAt = addHours(now, STAFF_SESSION_HOURS);
     await tx.insert(staffSessions).values({ tokenHash, staffId, expiresAt });
-    return { token, member: toStaffMember(member) };
+    return { token };
   }
 
   /** The lock puts one member's tries in a line, with any change that an admin is making. */

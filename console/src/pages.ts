@@ -1,0 +1,30 @@
+import type { StaffRole } from '@rowan/core/roles';
+import type { Icon } from '@tabler/icons-react';
+import type { ComponentType } from 'react';
+import { REVIEW_PAGES } from './reviews/pages';
+import { STAFF_PAGES } from './staff/pages';
+
+export interface ConsolePage {
+  path: string;
+  roles: StaffRole[];
+  Component: ComponentType;
+  /** A page without this is reached only from another page. */
+  link?: { label: string; icon: Icon };
+}
+
+/** In the order of the navigation. Each role starts on its first page. */
+export const PAGES: ConsolePage[] = [
+  // GP
+  ...REVIEW_PAGES,
+
+  // Operations: labs
+
+  // Operations: kits
+
+  // Operations: clinics
+
+  // Editor
+
+  // Admin
+  ...STAFF_PAGES,
+];

@@ -1,0 +1,12 @@
+import { IconStethoscope } from '@tabler/icons-react';
+import type { ConsolePage } from '../pages';
+import { QueuePage } from './QueuePage';
+
+export const REVIEW_PAGES: ConsolePage[] = [
+  {
+    path: '/reviews',
+    roles: ['gp'],
+    Component: QueuePage,
+    link: { label: 'Review queue', icon: IconStethoscope },
+  },
+];
