@@ -1,4 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { maxTime } from 'date-fns/constants';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
@@ -48,7 +51,9 @@ export function DateField({
 
   function open(): void {
     Keyboard.dismiss();
-    const start = value ?? startAt ?? new Date();
+    const wanted = value ?? startAt ?? new Date();
+    // The wheels show the nearest allowed date without reporting it, and Done must give that one.
+    const start = min([max([wanted, minimumDate ?? wanted]), maximumDate ?? maxTime]);
     if (Platform.OS !== 'android') return setDraft(start);
     DateTimePickerAndroid.open({
       ...picker,

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Page, Request } from 'playwright-core';
 import type { World } from '../harness/world';
 import { settle } from './camera';
 import { frameAsPhone } from './phone-frame';
@@ -13,7 +13,21 @@ async function emailedLinkToken(world: World, email: string): Promise<string> {
   return token;
 }
 
+/** Gives a function that waits until no API call is under way and the page has stopped changing. */
+function watchForRest(page: Page): () => Promise<void> {
+  const calls: Request[] = [];
+  page.on('request', (request) => request.resourceType() === 'fetch' && calls.push(request));
+  page.on('domcontentloaded', () => calls.splice(0));
+  return async () => {
+    do {
+      await Promise.allSettled(calls.splice(0).map((call) => call.response()));
+      await settle(page);
+    } while (calls.length > 0);
+  };
+}
+
 export async function setStage(world: World, page: Page, { device }: Scene): Promise<Stage> {
+  const comeToRest = watchForRest(page);
   let offline = false;
   if (device === 'phone') {
     await frameAsPhone(page);
@@ -24,7 +38,7 @@ export async function setStage(world: World, page: Page, { device }: Scene): Pro
   async function open(path: string): Promise<void> {
     await page.clock.setSystemTime(await world.now());
     await page.goto(world.url + path, { waitUntil: 'networkidle' });
-    await settle(page);
+    await comeToRest();
   }
 
   return {
@@ -34,7 +48,7 @@ export async function setStage(world: World, page: Page, { device }: Scene): Pro
     async signIn({ email }) {
       await open(`/sign-in?token=${await emailedLinkToken(world, email)}`);
       await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
-      await settle(page);
+      await comeToRest();
     },
     async tap(name) {
       const named = page
@@ -42,7 +56,7 @@ export async function setStage(world: World, page: Page, { device }: Scene): Pro
         .or(page.getByLabel(name, { exact: true }));
       // A sheet comes last in the page, and a button after a title with the same words.
       await named.filter({ visible: true }).last().click();
-      await settle(page);
+      await comeToRest();
     },
     fill: (label, text) =>
       page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text),
