@@ -31,7 +31,7 @@ export function FillDrawing({ cap }: Pick<Tube, 'cap'>): ReactNode {
   return (
     <Stage seconds={12} stillAt={0.72}>
       <Layer>
-        <Hand transform="translate(112 -8) rotate(154)" />
+        <Hand transform="translate(106 -6) rotate(154)" />
         <Rect x={102} y={184} width={72} height={24} rx={6} fill={paper} stroke={line} />
         <SampleTube open cap={cap} level="begun" transform="translate(138 124)" />
         <Path d="M176 148H157M163 142L157 148L163 154" stroke={leaf} strokeWidth={3} />
@@ -39,7 +39,7 @@ export function FillDrawing({ cap }: Pick<Tube, 'cap'>): ReactNode {
       <Layer moves={STROKING}>
         <Path
           d="M-5-12L0-7L5-12M-5-3L0 2L5-3M-5 6L0 11L5 6"
-          transform="translate(131 52) rotate(-19)"
+          transform="translate(122 54) rotate(-19)"
           stroke={THINGS.white}
           strokeWidth={2.5}
         />

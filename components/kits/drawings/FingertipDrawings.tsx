@@ -19,22 +19,22 @@ function Sparkles(): ReactNode {
   const { leaf } = usePaints();
   return (
     <Layer moves={{ at: [0.5, 0.7, 0.9, 1], opacity: [0, 1, 1, 0], y: [4, 0, 0, -2] }}>
-      <Path d={sparkle(152, 24, 9) + sparkle(133, 16, 5)} fill={leaf} />
+      <Path d={sparkle(141, 21, 9) + sparkle(124, 15, 5)} fill={leaf} />
     </Layer>
   );
 }
 
 export function CleanDrawing(): ReactNode {
   return (
-    <Stage seconds={4} stillAt={0.75}>
+    <Stage seconds={4} stillAt={0.18}>
       <Layer>
         <Hand transform={CLOSE_UP} />
       </Layer>
       <Layer
         moves={{
           at: [0, 0.15, 0.25, 0.35, 0.45, 0.55, 0.7],
-          x: [24, -4, -7, -4, -7, -4, 24],
-          y: [4, -4, 14, -4, 14, -4, 4],
+          x: [34, 1, -2, 1, -2, 1, 34],
+          y: [-10, -4, 12, -4, 12, -4, -10],
         }}
       >
         <G transform={`${AT_SITE} rotate(14)`} stroke={THINGS.edge} strokeWidth={1.2}>
