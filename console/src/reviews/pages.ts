@@ -1,6 +1,7 @@
 import { IconStethoscope } from '@tabler/icons-react';
 import type { ConsolePage } from '../pages';
 import { QueuePage } from './QueuePage';
+import { ReviewPage } from './ReviewPage';
 
 export const REVIEW_PAGES: ConsolePage[] = [
   {
@@ -9,4 +10,5 @@ export const REVIEW_PAGES: ConsolePage[] = [
     Component: QueuePage,
     link: { label: 'Review queue', icon: IconStethoscope },
   },
+  { path: '/reviews/:resultSetId', roles: ['gp'], Component: ReviewPage },
 ];

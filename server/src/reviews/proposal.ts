@@ -4,7 +4,7 @@ import { formatValue } from '@rowan/core/markers/format';
 import { ageOn } from '@rowan/core/profile/age';
 import type { DraftMarkerResult, RejectReason } from '@rowan/core/results/marker-result';
 import type { FlagDecisions } from '@rowan/core/reviews/decisions';
-import { possibleFlags } from '@rowan/core/reviews/possible-flags';
+import { withFlags } from '@rowan/core/reviews/open-flags';
 import { hashOf } from '../access/tokens';
 import { advise, type Guidance } from '../clinical/advice/advise';
 import { type AdviceInput, gatherFacts } from '../clinical/advice/facts';
@@ -34,15 +34,6 @@ function judgeAfresh({ results, profile, answers, sampledAt }: AdviceInput): Dra
     sex: profile.sexAtBirth,
     age: ageOn(profile.dob, londonDate(sampledAt)),
     answers,
-  });
-}
-
-/** A decision counts only where the flag is open and the bound allows it. */
-export function withFlags(markers: DraftMarkerResult[], flags: FlagDecisions): DraftMarkerResult[] {
-  return markers.map((marker) => {
-    const flag = flags[marker.markerCode];
-    const counts = flag && marker.flag === 'undecided' && possibleFlags(marker).includes(flag);
-    return counts ? { ...marker, flag } : marker;
   });
 }
 

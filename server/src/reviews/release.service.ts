@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Report } from '@rowan/core/results/result-set';
 import type { ReleaseInput } from '@rowan/core/reviews/decisions';
+import { withFlags } from '@rowan/core/reviews/open-flags';
 import type { Released } from '@rowan/core/reviews/review';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../access/allow';
@@ -17,7 +18,7 @@ import { staff } from '../staff/staff.tables';
 import { type CaseFile, CaseFilesService } from './case-files.service';
 import { checkClaim, reviewChanged } from './claims';
 import { resultNews } from './messages';
-import { digestOf, needsContact, propose, withFlags } from './proposal';
+import { digestOf, needsContact, propose } from './proposal';
 import { correctionsAfter, finalMarkers, isAllRejected, withEdits } from './report';
 import { OUT_OF_QUEUE, releasedGuidance, reviews } from './reviews.tables';
 

@@ -2,7 +2,7 @@ import { getMarker } from '@rowan/core/markers/catalogue';
 import type { DraftMarkerResult, MarkerResult } from '@rowan/core/results/marker-result';
 import type { Correction, Report } from '@rowan/core/results/result-set';
 import type { ReleaseInput } from '@rowan/core/reviews/decisions';
-import { possibleFlags } from '@rowan/core/reviews/possible-flags';
+import { possibleFlags } from '@rowan/core/reviews/open-flags';
 import type { Guidance } from '../clinical/advice/advise';
 import { invalidField } from '../http/api-error';
 

@@ -10,3 +10,12 @@ export function possibleFlags(result: DraftMarkerResult): FlagDecisions[string][
   const place = IN_ORDER.findIndex((flag) => flag === nearest);
   return result.comparator?.startsWith('<') ? IN_ORDER.slice(0, place + 1) : IN_ORDER.slice(place);
 }
+
+/** A decision counts only where the flag is open and the bound allows it. */
+export function withFlags(markers: DraftMarkerResult[], flags: FlagDecisions): DraftMarkerResult[] {
+  return markers.map((marker) => {
+    const flag = flags[marker.markerCode];
+    const counts = flag && marker.flag === 'undecided' && possibleFlags(marker).includes(flag);
+    return counts ? { ...marker, flag } : marker;
+  });
+}
