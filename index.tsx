@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/components/shell/App';
+import { createPhonePush } from '@/services/phonePush';
 import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
 
@@ -13,6 +14,7 @@ const services: Services = {
   fetch,
   clock: { now: () => new Date() },
   secureStore: keychain,
+  push: createPhonePush(),
 };
 
 registerRootComponent(() => <App routes={routes} services={services} />);

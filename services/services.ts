@@ -1,3 +1,5 @@
+import type { PushService } from './pushService';
+
 export interface SecureStore {
   get(name: string): Promise<string | null>;
   set(name: string, value: string): Promise<void>;
@@ -10,6 +12,7 @@ export interface Services {
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   clock: { now(): Date };
   secureStore: SecureStore;
+  push: PushService;
 }
 
 let provided: Services | undefined;

@@ -9,6 +9,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   ...require('./fakes/linking').linking,
 }));
+jest.mock('expo-notifications', () => require('./fakes/notifications').expoNotifications);
 jest.mock('react-native/Libraries/AppState/AppState', () => require('./fakes/appState'));
 jest.mock('react-native/Libraries/Utilities/BackHandler', () => require('./fakes/backHandler'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));

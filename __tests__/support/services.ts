@@ -1,5 +1,7 @@
 import { serverClock } from '@/dev/phone/serverClock';
+import { createPhonePush } from '@/services/phonePush';
 import type { Services } from '@/services/services';
+import { resetSystem } from './fakes/notifications';
 import { phoneFetch } from './network';
 import { world } from './world';
 
@@ -7,10 +9,12 @@ export const keychain = new Map<string, string>();
 
 /** Made afresh for each test, and kept across its relaunches. */
 export function createServices(): Services {
+  resetSystem();
   return {
     apiUrl: world.url,
     fetch: phoneFetch,
     clock: serverClock,
+    push: createPhonePush(),
     secureStore: {
       get: async (name) => keychain.get(name) ?? null,
       set: async (name, value) => void keychain.set(name, value),

@@ -1,6 +1,7 @@
 import { hasFailed } from '@rowan/core/kits/free-kit';
 import type { Kit } from '@rowan/core/kits/kit';
 import type { ReactNode } from 'react';
+import { BookingCard } from '@/components/clinics/BookingCard';
 import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Screen } from '@/components/ui/Screen';
@@ -37,6 +38,7 @@ export function Tracker({ kit }: { kit: Kit }): ReactNode {
         <KitHeadline kit={kit} />
       </FeatureCard>
       {awaitsFingerPrick(kit) && kit.status === 'delivered' && <BestTimeCard kit={kit} />}
+      <BookingCard kit={kit} />
       <FailureReasons kit={kit} />
       <Timeline kit={kit} />
       {awaitsSample(kit) && <PreparationList kit={kit} />}

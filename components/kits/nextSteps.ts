@@ -1,3 +1,4 @@
+import { needsClinicVisit } from '@rowan/core/clinics/booking';
 import { freeKitOffer, hasFailed } from '@rowan/core/kits/free-kit';
 import type { Kit } from '@rowan/core/kits/kit';
 import { router } from 'expo-router';
@@ -21,6 +22,9 @@ export function nextSteps(kit: Kit): Action[] {
   }
   if (kit.collection === 'home' && kit.status === 'collected') {
     steps.push({ label: 'Posted', onPress: () => markPosted(kit.id) });
+  }
+  if (needsClinicVisit(kit)) {
+    steps.push(link(kit.booking ? 'Open your booking' : 'Book a clinic visit', `${here}/booking`));
   }
   if (awaitsAnswers(kit)) steps.push(link('Tell us about your sample', `${here}/label`));
   if (kit.status === 'released' && !hasFailed(kit)) {

@@ -7,6 +7,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxBell } from '@/components/notifications/InboxBell';
 import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,12 +18,11 @@ export const MASTHEAD_HEIGHT = 56;
 
 interface Props {
   title: string;
-  right?: ReactNode;
   scrolled: SharedValue<number>;
 }
 
 /** A tab's title. It slides away on scroll and leaves frosted glass behind the status bar. */
-export function Masthead({ title, right, scrolled }: Props): ReactNode {
+export function Masthead({ title, scrolled }: Props): ReactNode {
   const { background } = useTheme().colors;
   const { top } = useSafeAreaInsets();
   const sliding = useAnimatedStyle(() => ({
@@ -48,7 +48,7 @@ export function Masthead({ title, right, scrolled }: Props): ReactNode {
           {title}
         </Text>
         <OfflineBadge />
-        {right}
+        <InboxBell />
       </Animated.View>
     </Animated.View>
   );

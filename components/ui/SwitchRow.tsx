@@ -14,14 +14,24 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** For when several switches on a screen share a title. */
+  'aria-label'?: string;
 }
 
 /** The whole row is the switch, for a thumb and for a screen reader. */
-export function SwitchRow({ icon, value, onChange, disabled, ...words }: Props): ReactNode {
+export function SwitchRow({
+  icon,
+  value,
+  onChange,
+  disabled,
+  'aria-label': label,
+  ...words
+}: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Tappable
       role="switch"
+      aria-label={label}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

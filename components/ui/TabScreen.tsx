@@ -9,19 +9,17 @@ import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
 
 interface Props<Item> extends ScrollBodyProps<Item> {
   title: string;
-  /** Beside the title: the inbox bell. */
-  right?: ReactNode;
 }
 
 /** One of the five tabs. Its content scrolls under the title and ends clear of the tab bar. */
-export function TabScreen<Item>({ title, right, ...body }: Props<Item>): ReactNode {
+export function TabScreen<Item>({ title, ...body }: Props<Item>): ReactNode {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { scrolled, onScroll } = useScrollDistance();
   const covered = { top: top + MASTHEAD_HEIGHT, bottom: dockClearance(bottom) };
   return (
     <KeyboardSafeView style={{ backgroundColor: colors.background }}>
-      <Masthead title={title} right={right} scrolled={scrolled} />
+      <Masthead title={title} scrolled={scrolled} />
       <ScrollBody covered={covered} onScroll={onScroll} {...body} />
     </KeyboardSafeView>
   );

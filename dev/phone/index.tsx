@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
 import { browserServices } from './browserServices';
 import { fetchAndFollowClock, serverClock } from './serverClock';
+import { standInPush } from './standInPush';
 
 // The machine that serves this bundle also runs the API.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
@@ -18,6 +19,7 @@ const services: Services = {
   fetch: fetchAndFollowClock,
   clock: serverClock,
   secureStore: keychain,
+  push: standInPush,
   ...(Platform.OS === 'web' && browserServices(apiUrl)),
 };
 

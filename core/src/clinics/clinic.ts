@@ -66,7 +66,11 @@ export interface ManagedClinic extends ClinicDetails {
   id: string;
 }
 
-export const clinicSearchSchema = z.object({ search: optional(line(100)) });
+export const clinicSearchSchema = z.object({
+  search: optional(line(100)),
+  /** Leaves out slots before this day. */
+  from: calendarDate.optional(),
+});
 export type ClinicSearch = z.infer<typeof clinicSearchSchema>;
 
 /** A clinic as customers see it. */

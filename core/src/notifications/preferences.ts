@@ -6,8 +6,8 @@ const channelsSchema = z.object({ push: onOrOff, email: onOrOff }, 'Choose push 
 export type Channels = z.infer<typeof channelsSchema>;
 
 export const preferencesSchema = z.object({
-  kit: channelsSchema,
   result: channelsSchema,
+  kit: channelsSchema,
   payment: channelsSchema,
   booking: channelsSchema,
   plan: channelsSchema,

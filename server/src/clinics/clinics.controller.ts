@@ -21,8 +21,8 @@ export class ClinicsController {
 
   @Get('clinics')
   @Allow('customer')
-  search(@Query({ schema: clinicSearchSchema }) { search }: ClinicSearch): Promise<Clinic[]> {
-    return this.clinics.search(search);
+  search(@Query({ schema: clinicSearchSchema }) query: ClinicSearch): Promise<Clinic[]> {
+    return this.clinics.search(query);
   }
 
   @Get('clinics/:id')

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { type Clinic, MOST_CLINICS_LISTED } from '@rowan/core/clinics/clinic';
+import type { CalendarDate } from '@rowan/core/calendar';
+import { type Clinic, type ClinicSearch, MOST_CLINICS_LISTED } from '@rowan/core/clinics/clinic';
 import { searchClinics } from '@rowan/core/clinics/search';
 import { and, count, eq, gt, gte, inArray, sql } from 'drizzle-orm';
 import { Database, type Executor, type Transaction } from '../database/database';
@@ -28,12 +29,12 @@ export class ClinicsService {
       .orderBy(sql`${clinics.address} ->> 'town'`, clinics.name);
   }
 
-  async search(search: string | null): Promise<Clinic[]> {
+  async search({ search, from }: ClinicSearch): Promise<Clinic[]> {
     const open = (await this.all()).filter(({ isOpen }) => isOpen);
     const found = search ? searchClinics(open, search) : open;
     const listed = found.slice(0, MOST_CLINICS_LISTED);
     const full = await this.fullSlots(listed);
-    return listed.map((clinic) => this.withFreeSlots(clinic, full, SLOTS_IN_A_LIST));
+    return listed.map((clinic) => this.withFreeSlots(clinic, full, SLOTS_IN_A_LIST, from));
   }
 
   async withAllFreeSlots(id: string): Promise<Clinic> {
@@ -85,9 +86,14 @@ export class ClinicsService {
     return new Set(rows.map(({ clinicId, start }) => slotKey(clinicId, start)));
   }
 
-  private withFreeSlots(clinic: ClinicRow, full: Set<string>, mostSlots: number): Clinic {
+  private withFreeSlots(
+    clinic: ClinicRow,
+    full: Set<string>,
+    mostSlots: number,
+    from?: CalendarDate,
+  ): Clinic {
     const slots: Clinic['slots'] = [];
-    for (const start of slotsOnOffer(clinic, this.clock.now())) {
+    for (const start of slotsOnOffer(clinic, this.clock.now(), from)) {
       if (!full.has(slotKey(clinic.id, start))) slots.push(start.toISOString());
       if (slots.length === mostSlots) break;
     }

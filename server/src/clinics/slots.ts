@@ -50,10 +50,14 @@ function bookingWindow(now: Date): { soonest: Date; lastDay: CalendarDate } {
 }
 
 /** Soonest first, and worked out only as far as the caller reads. */
-export function* slotsOnOffer(clinic: ClinicDetails, now: Date): Generator<Date> {
+export function* slotsOnOffer(
+  clinic: ClinicDetails,
+  now: Date,
+  from: CalendarDate = londonDate(now),
+): Generator<Date> {
   const { soonest, lastDay } = bookingWindow(now);
   for (let day = londonDate(soonest); day <= lastDay; day = plusDays(day, 1)) {
-    yield* slotsOn(clinic, day).filter((slot) => slot >= soonest);
+    if (day >= from) yield* slotsOn(clinic, day).filter((slot) => slot >= soonest);
   }
 }
 
