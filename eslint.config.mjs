@@ -52,7 +52,7 @@ export default defineConfig(
   },
   { files: PHONE, rules: { 'no-restricted-globals': ['error', '__DEV__'] } },
   {
-    files: [...TESTS, '**/*.config.{js,cjs}'],
+    files: [...TESTS, '**/*.config.{js,cjs}', 'plugins/*.js'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
