@@ -3,17 +3,15 @@ import type { ReactNode } from 'react';
 import { Awaiting } from '@/components/ui/Awaiting';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useSynced } from '@/hooks/useSynced';
+import { useStage } from '@/hooks/useStage';
 import { signOut } from '@/services/auth';
 import { profileStore } from '@/stores/profile';
-import { useSession } from '@/stores/session';
 
 /** A route that the session does not allow gives way to the first one here that it does. */
 export function SessionRoutes(): ReactNode {
-  const isSignedIn = useSession(({ status }) => status === 'signedIn');
-  const profile = useSynced(profileStore);
+  const stage = useStage();
 
-  if (isSignedIn && profile === undefined) {
+  if (stage === 'awaitingProfile') {
     return (
       <Screen exit="none" footer={<Button variant="quiet" label="Sign out" onPress={signOut} />}>
         <Awaiting store={profileStore} />
@@ -23,13 +21,13 @@ export function SessionRoutes(): ReactNode {
 
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={isSignedIn && profile !== null}>
+      <Stack.Protected guard={stage === 'ready'}>
         <Stack.Screen name="(signed-in)" />
       </Stack.Protected>
-      <Stack.Protected guard={isSignedIn && profile === null}>
+      <Stack.Protected guard={stage === 'onboarding'}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
+      <Stack.Protected guard={stage === 'signedOut'}>
         <Stack.Screen name="welcome" />
         <Stack.Screen name="sign-in" />
       </Stack.Protected>

@@ -44,6 +44,14 @@ export async function requestCode(world: World, email: string): Promise<string> 
   return emailedCode(world, email);
 }
 
+export async function emailedLinkToken(world: World, email: string): Promise<string> {
+  await world.post('/auth/request', { email });
+  const [newest] = await world.mailTo(email);
+  const token = newest?.text.match(/token=(\S+)/)?.[1];
+  if (!token) throw new Error(`No sign-in link was emailed to ${email}`);
+  return token;
+}
+
 /** A new address gives a customer who has no profile yet. */
 export async function signIn(world: World, email = newEmail()): Promise<Customer> {
   const code = await requestCode(world, email);

@@ -1,17 +1,10 @@
 import type { Page, Request } from 'playwright-core';
+import { emailedLinkToken } from '../harness/customers';
 import type { World } from '../harness/world';
 import { settle } from './camera';
 import { frameAsPhone } from './phone-frame';
 import type { Scene, Stage } from './scene';
 import { servePhone } from './web-export';
-
-async function emailedLinkToken(world: World, email: string): Promise<string> {
-  await world.post('/auth/request', { email });
-  const [newest] = await world.mailTo(email);
-  const token = newest?.text.match(/token=(\S+)/)?.[1];
-  if (!token) throw new Error(`No sign-in link was emailed to ${email}`);
-  return token;
-}
 
 /** Gives a function that waits until no API call is under way and the page has stopped changing. */
 function watchForRest(page: Page): () => Promise<void> {
