@@ -346,7 +346,7 @@ CREATE INDEX "kits_not_delivered_index" ON "kits" USING btree (dispatched_at,"id
 CREATE INDEX "kits_not_received_index" ON "kits" USING btree (coalesce(posted_at, collected_at),"id") WHERE (status = 'posted' or (status = 'collected' and collection = 'clinic')) and lost_at is null;--> statement-breakpoint
 CREATE INDEX "kits_not_released_index" ON "kits" USING btree (coalesce(received_at, validating_at),"id") WHERE status in ('received', 'validating', 'awaiting_gp');--> statement-breakpoint
 CREATE INDEX "lab_answers_user_id_index" ON "lab_answers" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "lab_messages_user_id_index" ON "lab_messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "lab_messages_user_id_received_at_index" ON "lab_messages" USING btree ("user_id","received_at");--> statement-breakpoint
 CREATE INDEX "lab_messages_kit_id_received_at_index" ON "lab_messages" USING btree ("kit_id","received_at");--> statement-breakpoint
 CREATE INDEX "lab_messages_resend_key_index" ON "lab_messages" USING btree ("resend_key");--> statement-breakpoint
 CREATE INDEX "lab_messages_open_index" ON "lab_messages" USING btree ("is_same_day" DESC NULLS FIRST,"status","received_at") WHERE "lab_messages"."status" in ('held', 'waiting');--> statement-breakpoint

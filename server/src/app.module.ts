@@ -6,6 +6,7 @@ import { HealthController } from './health/health.controller';
 import { KitRoutesModule } from './kits/kit-routes.module';
 import { LabModule } from './lab/lab.module';
 import { NotificationsModule } from './notifications/notifications.module';
+import { PartnersModule } from './partners/partners.module';
 import { ProfileModule } from './profile/profile.module';
 import { ReviewsModule } from './reviews/reviews.module';
 import { SignInModule } from './sign-in/sign-in.module';
@@ -19,6 +20,7 @@ import { SyncModule } from './sync/sync.module';
     ProfileModule,
     KitRoutesModule,
     LabModule,
+    PartnersModule,
     ReviewsModule,
     StaffModule,
     SyncModule,

@@ -4,7 +4,7 @@ import { isMarkerCode } from './catalogue';
 const CHOOSE_ONE = 'Choose at least one marker.';
 const LONGEST_CODE = 40;
 
-const markerCode = z
+export const markerCode = z
   .string('Give each marker’s code as text.')
   .trim()
   .toLowerCase()

@@ -1,5 +1,6 @@
 import type { Instant } from '../calendar';
 import type { PreTestAnswers } from '../kits/answers';
+import type { LabNotes } from '../lab/held-messages';
 import type { ProfileDetails } from '../profile/profile';
 import type { AdviceItem, Insight, ProposedAction, Referral } from '../results/guidance';
 import type { DraftMarkerResult, MarkerResult } from '../results/marker-result';
@@ -57,6 +58,7 @@ export interface Review extends Omit<QueuedReview, 'claim'> {
     /** On reaching the lab. */
     ageHours: number | null;
   };
+  lab: LabNotes;
   markers: ReviewedMarker[];
   advice: AdviceItem[];
   insights: Insight[];

@@ -6,7 +6,7 @@ import { hashOf } from '../access/tokens';
 import { Database, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { KitsService } from '../kits/kits.service';
-import { Clock } from '../platform/clock';
+import { LabAlertsService } from './lab-alerts.service';
 import { LabRecordsService } from './lab-records.service';
 import { labMessages } from './lab.tables';
 import { MessageRunnerService } from './message-runner.service';
@@ -15,9 +15,10 @@ import { worstOf } from './receipts';
 import type { KitMessage } from './rules/by-kit';
 import type { Lab } from './rules/judge';
 
-/** Leaves out what a resend may change: its layout and its time. */
-function contentOf({ orders, damage }: KitMessage): string {
-  return JSON.stringify([orders.map((order) => ({ ...order, issuedAt: null })), damage]);
+/** Leaves out what a resend may change: its layout and, in HL7, the time that it is stamped with. */
+function contentOf({ format, orders, damage }: KitMessage): string {
+  const restamped = format === 'hl7v2' ? { issuedAt: null } : {};
+  return JSON.stringify([orders.map((order) => ({ ...order, ...restamped })), damage]);
 }
 
 @Injectable()
@@ -25,10 +26,10 @@ export class IntakeService {
   constructor(
     private readonly db: Database,
     private readonly vault: Vault,
-    private readonly clock: Clock,
     private readonly kits: KitsService,
     private readonly records: LabRecordsService,
     private readonly runner: MessageRunnerService,
+    private readonly alerts: LabAlertsService,
   ) {}
 
   /** Gives a receipt for each message, once all are stored. */
@@ -53,11 +54,11 @@ export class IntakeService {
     if (earlier) return earlier;
 
     const kit = kitId ? await this.kits.lock(tx, kitId) : null;
-    const run = await this.runner.run(tx, lab, message, kit);
-    await this.runner.alertStaff(tx, lab, run);
+    const { status, isSameDay, summary } = await this.runner.run(tx, lab, message, kit);
+    if (isSameDay) await this.alerts.sameDay(tx, status);
+    else if (status === 'held') await this.alerts.held(tx, lab.id);
 
     const id = randomUUID();
-    const { status, isSameDay, summary } = run;
     await tx.insert(labMessages).values({
       id,
       labId: lab.id,
@@ -69,7 +70,7 @@ export class IntakeService {
       needsGp: isSameDay,
       sealedMessage: this.vault.seal(labMessages.sealedMessage, id, message),
       sealedSummary: this.vault.seal(labMessages.sealedSummary, id, summary),
-      receivedAt: this.clock.now(),
+      receivedAt: new Date(message.receivedAt),
     });
     return { status, isResend: false, causes: summary.causes };
   }

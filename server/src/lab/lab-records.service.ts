@@ -37,7 +37,10 @@ export class LabRecordsService {
     const existing = new Set(rows.map(({ id }) => id));
     const kitIds = new Map([...possible].filter(([, id]) => existing.has(id)));
 
-    const parts = messages.map((message) => splitByKit(message, kitIds));
+    const receivedAt = this.clock.now().toISOString();
+    const parts = messages.map((message, place) =>
+      splitByKit({ ...message, receivedAt, place }, kitIds),
+    );
     if (parts.flat().length > MOST_MESSAGES) {
       throw invalidField('body', `Send results for no more than ${MOST_MESSAGES} kits at a time.`);
     }

@@ -1,6 +1,6 @@
 import type { Cause, LabMessageStatus } from '@rowan/core/lab/intake';
 import type { Reading } from '@rowan/core/markers/flag';
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { owner } from '../account/account.tables';
 import { bytes, moment, sealed } from '../database/columns';
@@ -46,7 +46,7 @@ export const labMessages = pgTable(
     dismissedAt: moment(),
   },
   (table) => [
-    index().on(table.userId),
+    index().on(table.userId, table.receivedAt),
     index().on(table.kitId, table.receivedAt),
     index().on(table.resendKey),
     index('lab_messages_open_index')
@@ -60,6 +60,8 @@ export const labMessages = pgTable(
       .where(sql`${table.needsGp}`),
   ],
 );
+
+export const IS_OPEN = inArray(labMessages.status, ['held', 'waiting']);
 
 export type LabMessageRow = typeof labMessages.$inferSelect;
 

@@ -1,21 +1,21 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
+import { reportedCodes } from '@rowan/core/markers/selection';
 import { and, eq } from 'drizzle-orm';
 import { buildKitResults } from '../clinical/kit-results';
 import type { Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { KitsService } from '../kits/kits.service';
 import type { KitRow } from '../kits/kits.tables';
-import { StaffAlertsService } from '../notifications/staff-alerts.service';
 import { Clock } from '../platform/clock';
 import { RevisionsService } from '../reviews/revisions.service';
-import { FIRST_HELD, SAME_DAY_FOR_GP, SAME_DAY_FOR_OPERATIONS } from './alerts';
 import { LabRecordsService } from './lab-records.service';
 import { labAnswers, labMessages, type Summary } from './lab.tables';
 import type { KitMessage } from './rules/by-kit';
 import { type Donor, notesForGp, sameDayOutsideReview, toMeasurements } from './rules/for-gp';
 import { judge, type Lab, type Verdict } from './rules/judge';
 
-export interface Run {
+interface Run {
   status: Verdict['status'];
   isSameDay: boolean;
   summary: Summary;
@@ -31,15 +31,19 @@ export class MessageRunnerService {
     private readonly records: LabRecordsService,
     private readonly kits: KitsService,
     private readonly revisions: RevisionsService,
-    private readonly alerts: StaffAlertsService,
   ) {}
 
   /** Judges a message against its locked kit and, unless it is held, applies all of it. */
   async run(tx: Transaction, lab: Lab, message: KitMessage, kit: KitRow | null): Promise<Run> {
-    const verdict = judge(message, lab, kit && (await this.records.stateOf(tx, kit)));
+    const state = kit && (await this.records.stateOf(tx, kit));
+    const verdict = judge(message, lab, state);
     const donor = kit && (await this.records.donorOf(tx, kit));
-    const reviewed = kit && donor ? await this.apply(tx, kit, donor, verdict) : [];
+    const isRepeat = state?.isAnswered && isDeepStrictEqual(state.answers, verdict.answers);
+    if (kit && donor && verdict.status !== 'held' && !isRepeat) {
+      await this.apply(tx, kit, donor, verdict);
+    }
 
+    const reviewed = state && verdict.status === 'applied' ? reportedCodes(state.ordered) : [];
     const sameDay = sameDayOutsideReview(verdict.findings, reviewed, donor);
     const summary = {
       messageId: message.messageId?.slice(0, LONGEST_REFERENCE) ?? null,
@@ -51,25 +55,12 @@ export class MessageRunnerService {
     return { status: verdict.status, isSameDay: sameDay.length > 0, summary };
   }
 
-  /** Call it before the run is stored, so that a lab's first held message is seen to be the first. */
-  async alertStaff(tx: Transaction, lab: Lab, { status, isSameDay }: Run): Promise<void> {
-    if (isSameDay) {
-      await this.alerts.alert(tx, 'gp', SAME_DAY_FOR_GP);
-      if (status !== 'applied') await this.alerts.alert(tx, 'operations', SAME_DAY_FOR_OPERATIONS);
-    } else if (status === 'held' && !(await this.hasHeldMessage(tx, lab))) {
-      await this.alerts.alert(tx, 'operations', FIRST_HELD);
-    }
-  }
-
-  /** Gives the markers that went to review. */
   private async apply(
     tx: Transaction,
     kit: KitRow,
     donor: Donor,
     { status, answers }: Verdict,
-  ): Promise<string[]> {
-    if (status === 'held') return [];
-
+  ): Promise<void> {
     const sealedAnswers = this.vault.seal(labAnswers.sealedAnswers, kit.id, answers);
     await tx
       .insert(labAnswers)
@@ -81,7 +72,7 @@ export class MessageRunnerService {
       .set({ status: 'applied' })
       .where(and(eq(labMessages.kitId, kit.id), eq(labMessages.status, 'waiting')));
     const received = await this.kits.advance(tx, kit, 'lab', 'received', this.clock.now());
-    if (status === 'waiting') return [];
+    if (status === 'waiting') return;
 
     const markerCodes = this.kits.markerCodesOf(kit);
     const markers = buildKitResults({
@@ -90,15 +81,5 @@ export class MessageRunnerService {
       measurements: toMeasurements(answers),
     });
     await this.revisions.submit(tx, received, markers);
-    return markers.map(({ markerCode }) => markerCode);
-  }
-
-  private async hasHeldMessage(tx: Transaction, lab: Lab): Promise<boolean> {
-    const held = await tx
-      .select({ id: labMessages.id })
-      .from(labMessages)
-      .where(and(eq(labMessages.status, 'held'), eq(labMessages.labId, lab.id)))
-      .limit(1);
-    return held.length > 0;
   }
 }

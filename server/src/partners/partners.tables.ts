@@ -11,3 +11,5 @@ export const partners = pgTable('partners', {
   createdAt: moment().notNull(),
   disabledAt: moment(),
 });
+
+export type PartnerRow = typeof partners.$inferSelect;

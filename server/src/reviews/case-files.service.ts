@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { LabNotes } from '@rowan/core/lab/held-messages';
 import type { Profile } from '@rowan/core/profile/profile';
 import type { DraftMarkerResult } from '@rowan/core/results/marker-result';
 import type { Report } from '@rowan/core/results/result-set';
@@ -10,6 +11,7 @@ import { Vault } from '../encryption/vault';
 import { conflict, notFound } from '../http/api-error';
 import { KitsService } from '../kits/kits.service';
 import type { KitRow } from '../kits/kits.tables';
+import { labNotesOn } from '../lab/lab-notes';
 import { ProfileService } from '../profile/profile.service';
 import { type ResultSetRow, resultSets } from '../results/results.tables';
 import { staff } from '../staff/staff.tables';
@@ -39,6 +41,7 @@ export interface CaseFile {
   released: Report | null;
   shown: Shown | null;
   calls: (Call & Contact)[];
+  lab: LabNotes;
 }
 
 @Injectable()
@@ -78,6 +81,7 @@ export class CaseFilesService {
       released: this.reportOf(set),
       shown: sealedShown && this.vault.open(reviews.sealedShown, resultSetId, sealedShown),
       calls: await this.callsAbout(tx, resultSetId),
+      lab: await labNotesOn(tx, this.vault, kit.id),
     };
   }
 

@@ -73,6 +73,7 @@ export function toReview(file: CaseFile, proposal: Proposal, now: Date): Review 
     customer: { ...evidence.profile, age, bmi },
     answers: evidence.answers,
     sample: toSample(file),
+    lab: file.lab,
     markers: proposal.markers.map((marker) => toReviewedMarker(marker, file, proposal)),
     advice,
     insights,

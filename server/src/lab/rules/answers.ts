@@ -1,14 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant } from '@rowan/core/calendar';
 import type { Outcome } from '@rowan/core/lab/intake';
+import type { Arrival } from './by-kit';
 import type { Standing } from './standing';
 
 /** What one message says of one marker. */
-export interface Claim {
+export interface Claim extends Arrival {
   outcome: Outcome;
   standing: Standing;
   labId: string;
   messageId: string | null;
+  reportStatus: string | null;
   issuedAt: Instant | null;
 }
 
@@ -22,8 +24,21 @@ export type Answers = Partial<Record<string, Answer>>;
 
 type Ruling = 'replaces' | 'is_stale' | 'unmarked_change' | 'other_lab';
 
-function isOlder(one: Claim, other: Claim): boolean {
+function wasIssuedBefore(one: Claim, other: Claim): boolean {
   return one.issuedAt !== null && other.issuedAt !== null && one.issuedAt < other.issuedAt;
+}
+
+/** By the lab's times or, failing those, by arrival: a held message may be run days after it came. */
+function cameFirst(claim: Claim, answer: Answer): boolean {
+  if (wasIssuedBefore(answer, claim)) return false;
+  const arrival = claim.receivedAt.localeCompare(answer.receivedAt) || claim.place - answer.place;
+  return wasIssuedBefore(claim, answer) || arrival < 0;
+}
+
+/** A FHIR report keeps its ID from one version to the next. */
+function isNewVersion(claim: Claim, answer: Answer): boolean {
+  const isRestated = claim.reportStatus !== answer.reportStatus || wasIssuedBefore(answer, claim);
+  return claim.messageId !== answer.messageId || isRestated;
 }
 
 function wasReplaced(claim: Claim, answer: Answer): boolean {
@@ -36,8 +51,9 @@ function isDeliberate({ standing }: Claim): boolean {
 
 /** Labs stamp a correction with its original's time, so time only orders two changes. */
 function ruleOnCorrection(claim: Claim, answer: Answer): Ruling {
-  const hasChanged = isDeliberate(answer) || answer.replaced.length > 0;
-  if (hasChanged && isOlder(claim, answer)) return 'is_stale';
+  const mayBeChange =
+    isDeliberate(answer) || answer.standing === 'latest' || answer.replaced.length > 0;
+  if (mayBeChange && cameFirst(claim, answer)) return 'is_stale';
   const isSameMoment = claim.issuedAt !== null && claim.issuedAt === answer.issuedAt;
   return isSameMoment && wasReplaced(claim, answer) ? 'unmarked_change' : 'replaces';
 }
@@ -52,13 +68,12 @@ function ruleOn(claim: Claim, answer: Answer): Ruling {
 
   // A correction can overtake the message that it corrects.
   const wasOvertaken = isDeliberate(answer) && answer.replaced.length === 0;
-  if (wasOvertaken && !isOlder(answer, claim)) return 'is_stale';
-  if (isOlder(claim, answer)) return claim.standing === 'early' ? 'is_stale' : 'unmarked_change';
+  if (wasOvertaken && !wasIssuedBefore(answer, claim)) return 'is_stale';
+  if (cameFirst(claim, answer)) return claim.standing === 'early' ? 'is_stale' : 'unmarked_change';
   if (!hasValue || answer.standing === 'early') return 'replaces';
 
   const namesFault = 'rejectReason' in claim.outcome && claim.outcome.rejectReason !== 'unsuitable';
-  const isNewMessage = claim.messageId !== answer.messageId || isOlder(answer, claim);
-  return (namesFault || claim.standing === 'latest') && isNewMessage
+  return (namesFault || claim.standing === 'latest') && isNewVersion(claim, answer)
     ? 'replaces'
     : 'unmarked_change';
 }
@@ -68,7 +83,7 @@ export function settle(claim: Claim, answer?: Answer): Answer | 'unmarked_change
   if (!answer) return { ...claim, replaced: [] };
   if (isDeepStrictEqual(claim.outcome, answer.outcome)) {
     const isFirmer =
-      answer.standing === 'early' || (isDeliberate(claim) && !isOlder(claim, answer));
+      answer.standing === 'early' || (isDeliberate(claim) && !cameFirst(claim, answer));
     return isFirmer ? { ...answer, ...claim } : answer;
   }
   const ruling = ruleOn(claim, answer);

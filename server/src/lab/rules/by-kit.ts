@@ -1,8 +1,15 @@
+import type { Instant } from '@rowan/core/calendar';
 import { kitIdSchema } from '@rowan/core/kits/kit-id';
 import type { LabMessage, LabOrder } from '../readers/message';
 
+export interface Arrival {
+  receivedAt: Instant;
+  /** Its place in the request, which orders the messages of a batch. */
+  place: number;
+}
+
 /** What one message says about one kit. It is applied whole, or held whole. */
-export interface KitMessage extends LabMessage {
+export interface KitMessage extends LabMessage, Arrival {
   kitId: string | null;
   namesSeveralKits: boolean;
 }
@@ -21,17 +28,21 @@ export function possibleKitIds(messages: LabMessage[]): Map<string, string> {
 }
 
 /** `kitIds` leads from a number as the lab wrote it to a kit that exists. */
-export function splitByKit(message: LabMessage, kitIds: Map<string, string>): KitMessage[] {
+export function splitByKit(
+  message: LabMessage & Arrival,
+  kitIds: Map<string, string>,
+): KitMessage[] {
   const kitsOf = (order: LabOrder): Set<string> =>
     new Set(idsOf(order).flatMap((id) => kitIds.get(id) ?? []));
 
-  const parts = new Map<string | null, KitMessage>();
+  const parts = new Map<string | undefined, KitMessage>();
   for (const order of message.orders) {
     const [kitId = null, otherKitId] = kitsOf(order);
-    const part = parts.get(kitId) ?? { ...message, kitId, namesSeveralKits: false, orders: [] };
+    const key = kitId ?? order.ids[0];
+    const part = parts.get(key) ?? { ...message, kitId, namesSeveralKits: false, orders: [] };
     part.orders.push(order);
     part.namesSeveralKits ||= otherKitId !== undefined;
-    parts.set(kitId, part);
+    parts.set(key, part);
   }
   if (parts.size === 0) return [{ ...message, kitId: null, namesSeveralKits: false }];
   if (parts.size === 1) return [...parts.values()];

@@ -1,4 +1,5 @@
 import type { Cause, CauseKind } from '@rowan/core/lab/intake';
+import { labCodeSchema } from '@rowan/core/lab/partners';
 import { getMarker } from '@rowan/core/markers/catalogue';
 import type { LabObservation } from '../readers/message';
 
@@ -44,7 +45,7 @@ function withoutNumbers(text: string): string {
 
 export function codeCause(kind: CauseKind, { codes, name }: LabObservation): Cause {
   const [labCode] = codes;
-  if (!labCode || labCode.length > LONGEST_QUOTE) {
+  if (!labCodeSchema.safeParse({ labCode }).success) {
     return cause('damaged_message', 'An observation has no usable code.');
   }
   const label = name && name !== labCode ? ` (${withoutNumbers(name.trim())})` : '';

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Outcome } from '@rowan/core/lab/intake';
 import { getMarker, isCalculated } from '@rowan/core/markers/catalogue';
 import type { Reading } from '@rowan/core/markers/flag';
@@ -10,17 +11,20 @@ import type { Verdict } from './judge';
 
 export type Donor = Pick<KitSample, 'sex' | 'age' | 'answers'>;
 
-function whyUnused({ markerCode, observation }: Finding): string {
+function whyUnused({ markerCode, observation, use }: Finding): string {
+  if (use === 'result') return 'not used, as a later answer stands';
   if (isProse(observation)) return 'comment';
   return markerCode && isCalculated(markerCode) ? 'the lab’s own calculation' : 'not ordered';
 }
 
-function noteOn(finding: Finding): string | null {
-  const { markerCode, observation, standing, use } = finding;
+function noteOn(finding: Finding, answers: Answers): string | null {
+  const { markerCode, observation, outcome, standing, use } = finding;
   const { name, code, comparator, value, unit, rejectReason, note } = observation;
   const label = markerCode ? getMarker(markerCode).name : (name ?? code ?? 'Lab').trim();
   if (use === 'preliminary') return null;
-  if (use !== 'note_for_gp') return note && `${label}: ${note}`;
+  const isStale =
+    use === 'result' && !isDeepStrictEqual(outcome, answers[markerCode ?? '']?.outcome);
+  if (use !== 'note_for_gp' && !isStale) return note && `${label}: ${note}`;
 
   const caveat = standing === 'preliminary' || standing === 'withdrawn' ? `, ${standing}` : '';
   const reading = `${comparator ?? ''}${value ?? 'no value'}`;
@@ -34,9 +38,9 @@ function noteOn(finding: Finding): string | null {
 }
 
 /** All that the lab said besides the ordered values: comments, extra tests, its own calculations. */
-export function notesForGp({ status, findings }: Verdict): string[] {
+export function notesForGp({ status, findings, answers }: Verdict): string[] {
   if (status === 'held') return [];
-  return present(findings.flatMap((finding) => [finding.order.note, noteOn(finding)]));
+  return present(findings.flatMap((finding) => [finding.order.note, noteOn(finding, answers)]));
 }
 
 export function toMeasurements(answers: Answers): Measurement[] {

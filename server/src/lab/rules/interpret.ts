@@ -1,6 +1,7 @@
-import type { Cause, CheckedObservation, LabFormat, Outcome } from '@rowan/core/lab/intake';
-import { isCalculated } from '@rowan/core/markers/catalogue';
 import { isDeepStrictEqual } from 'node:util';
+import type { Cause, CheckedObservation, LabFormat, Outcome } from '@rowan/core/lab/intake';
+import { labCodeSchema } from '@rowan/core/lab/partners';
+import { isCalculated } from '@rowan/core/markers/catalogue';
 import { findMarkerCode } from '../../clinical/lab-codes';
 import { convertLabValue } from '../../clinical/lab-value';
 import type { LabObservation, LabOrder } from '../readers/message';
@@ -31,11 +32,17 @@ export interface Finding {
 
 const LONGEST_UNIT = 60;
 const STILL_TO_COME = /pending|to follow|in progress|temp(orarily)?.unknown/i;
+const POINTS_TO_NOTE = /^([-*.]*|n\/?a|no result|not available|(please )?see .*)$/i;
 const DECIMAL_COMMA = /^[<>=≤≥\s]*[\d.]*,\d+\s*$/;
+
+/** Spelt as the map stores it. */
+function asMapped(labCode: string): string {
+  return labCodeSchema.safeParse({ labCode }).data?.labCode ?? '';
+}
 
 function markersOf({ codes }: Pick<LabOrder, 'codes'>, codeMap: CodeMap): string[] {
   const markers = codes.flatMap((code) => {
-    const mapped = codeMap.get(code.toUpperCase());
+    const mapped = codeMap.get(asMapped(code));
     return (mapped === undefined ? findMarkerCode(code) : mapped) ?? [];
   });
   return [...new Set(markers)];
@@ -89,7 +96,8 @@ function outcomeOf(
     if (isNumber && !rejectReason) return markerCause('unclear_rejection', markerCode);
     return { rejectReason: rejectReason ?? 'unsuitable' };
   }
-  if (rejectReason && !/\d/.test(text)) return { rejectReason };
+  const standsInForValue = POINTS_TO_NOTE.test(text.trim()) || findRejectReason([text]) !== null;
+  if (rejectReason && standsInForValue && !/\d/.test(text)) return { rejectReason };
   return markerCause(DECIMAL_COMMA.test(text) ? 'decimal_comma' : 'unreadable_value', markerCode);
 }
 
@@ -112,7 +120,7 @@ export function interpret(observation: LabObservation, order: LabOrder, setting:
   if (others.length > 0)
     return { ...held(codeCause('ambiguous_code', observation)), markerCode: null };
   if (markerCode === null) {
-    const isKnown = observation.codes.some((code) => codeMap.has(code.toUpperCase()));
+    const isKnown = observation.codes.some((code) => codeMap.has(asMapped(code)));
     return isKnown || isProse(observation)
       ? { ...finding, use: 'note_for_gp' }
       : held(codeCause('unknown_code', observation));

@@ -4,7 +4,7 @@ import type { Answers } from './answers';
 import type { KitMessage } from './by-kit';
 import { cause, distinctCauses, markerCause } from './causes';
 import { type CodeMap, type Finding, interpret, isProse } from './interpret';
-import { isCalledOff, readOrderRejections } from './order-rejections';
+import { isCalledOff, readOrderRejections, unexplainedRejections } from './order-rejections';
 import { orderStanding } from './standing';
 import { applyStatements, type Statement, statementsOf } from './statements';
 
@@ -74,11 +74,9 @@ export function judge(message: KitMessage, lab: Lab, kit: KitState | null): Verd
   const findings = findingsOf(message, lab, kit);
   const rejections = kit ? readOrderRejections(message.orders, findings, lab.codeMap, kit) : [];
   const statements = [...statementsOf(findings), ...rejections.filter((each) => 'outcome' in each)];
-  const applied = applyStatements(
-    statements,
-    { labId: lab.id, messageId: message.messageId },
-    before,
-  );
+  const { messageId, receivedAt, place } = message;
+  const sender = { labId: lab.id, messageId, receivedAt, place };
+  const applied = applyStatements(statements, sender, before);
 
   const holds = distinctCauses([
     ...identityCauses(message, kit),
@@ -86,6 +84,7 @@ export function judge(message: KitMessage, lab: Lab, kit: KitState | null): Verd
     ...(message.orders.every(saysNothing) ? [cause('no_results')] : []),
     ...findings.flatMap((finding) => finding.cause ?? []),
     ...rejections.filter((each) => 'kind' in each),
+    ...unexplainedRejections(message.orders, statements),
     ...applied.causes,
   ]);
   if (!kit || holds.length > 0) return { status: 'held', causes: holds, findings, answers: before };

@@ -53,3 +53,12 @@ export function readOrderRejections(
     .filter((order) => order.observations.every(isProse))
     .flatMap((order) => readRejection(order, codeMap, owed));
 }
+
+/** A rejected sample must account for at least one marker, or its values are not to be trusted. */
+export function unexplainedRejections(orders: LabOrder[], statements: Statement[]): Cause[] {
+  const givesOnlyValues =
+    statements.length > 0 && statements.every(({ outcome }) => 'value' in outcome);
+  return givesOnlyValues && orders.some(({ isSampleRejected }) => isSampleRejected)
+    ? [cause('unclear_rejection', 'A rejected sample has values')]
+    : [];
+}

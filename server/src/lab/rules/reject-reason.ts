@@ -11,11 +11,12 @@ const WORDINGS: [RejectReason, RegExp, RegExp?][] = [
   ['lipaemic', /\blipa?emi/i],
   ['contaminated', /contaminat/i],
   ['leaked', /\bleak|broken/i, /\bRB\b/],
+  ['withdrawn', /^withdrawn/i],
   ['unsuitable', /not.(be.)?(tested|performed)|unsuitable|unsatisfactory|rejected/i],
 ];
 
 const DENIAL =
-  /\b(no|not|non|without)[ -](\w+ ){0,2}?(ha?emoly|clot|lipa?emi|contaminat|leak)\w*/gi;
+  /\b(no|not|non|without)[ -]((visibl[ey]|significant(ly)?|(signs?|evidence) of) )?(ha?emoly|clot|lipa?emi|contaminat|leak)\w*/gi;
 
 function reasonIn(text: string): RejectReason | undefined {
   const claims = text.replace(DENIAL, '');

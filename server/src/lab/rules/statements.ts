@@ -14,6 +14,8 @@ export interface Statement {
   order: LabOrder;
 }
 
+type Sender = Pick<Claim, 'labId' | 'messageId' | 'receivedAt' | 'place'>;
+
 export function statementsOf(findings: Finding[]): Statement[] {
   return findings.flatMap(({ use, markerCode, outcome, standing, order }) =>
     (use === 'result' || use === 'withdrawal') && markerCode && outcome && standing
@@ -31,9 +33,13 @@ function agreedStatement(statements: Statement[]): Statement | undefined {
     : undefined;
 }
 
+function toClaim({ outcome, standing, order }: Statement, sender: Sender): Claim {
+  return { ...sender, outcome, standing, reportStatus: order.status, issuedAt: order.issuedAt };
+}
+
 export function applyStatements(
   statements: Statement[],
-  sender: Pick<Claim, 'labId' | 'messageId'>,
+  sender: Sender,
   before: Answers,
 ): { answers: Answers; causes: Cause[] } {
   const answers = { ...before };
@@ -41,15 +47,7 @@ export function applyStatements(
   for (const markerCode of new Set(statements.map((each) => each.markerCode))) {
     const agreed = agreedStatement(statements.filter((each) => each.markerCode === markerCode));
     const settled = agreed
-      ? settle(
-          {
-            ...sender,
-            outcome: agreed.outcome,
-            standing: agreed.standing,
-            issuedAt: agreed.order.issuedAt,
-          },
-          before[markerCode],
-        )
+      ? settle(toClaim(agreed, sender), before[markerCode])
       : 'conflicting_values';
     if (typeof settled === 'string') causes.push(markerCause(settled, markerCode));
     else answers[markerCode] = settled;
