@@ -4,3 +4,4 @@ import './inbox';
 import './kits';
 import './profile';
 import './push';
+import './results';

@@ -8,6 +8,7 @@ import { LabModule } from './lab/lab.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { PartnersModule } from './partners/partners.module';
 import { ProfileModule } from './profile/profile.module';
+import { ResultsModule } from './results/results.module';
 import { ReviewsModule } from './reviews/reviews.module';
 import { SignInModule } from './sign-in/sign-in.module';
 import { StaffModule } from './staff/staff.module';
@@ -22,6 +23,7 @@ import { SyncModule } from './sync/sync.module';
     LabModule,
     PartnersModule,
     ReviewsModule,
+    ResultsModule,
     StaffModule,
     SyncModule,
     NotificationsModule,

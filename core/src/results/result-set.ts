@@ -23,6 +23,17 @@ export interface Report {
   rulesVersion: string | null;
 }
 
+export const EMPTY_REPORT: Report = {
+  markers: [],
+  advice: [],
+  insights: [],
+  corrections: [],
+  referral: null,
+  gpComment: '',
+  gpName: null,
+  rulesVersion: null,
+};
+
 /** Until its status is `ready`, a set's report is empty, but for the reasons behind a `retest`. */
 export interface ResultSet extends Report {
   id: string;

@@ -1,6 +1,6 @@
 import { getMarker } from '@rowan/core/markers/catalogue';
 import type { DraftMarkerResult, MarkerResult } from '@rowan/core/results/marker-result';
-import type { Correction, Report } from '@rowan/core/results/result-set';
+import { type Correction, EMPTY_REPORT, type Report } from '@rowan/core/results/result-set';
 import type { ReleaseInput } from '@rowan/core/reviews/decisions';
 import { possibleFlags } from '@rowan/core/reviews/open-flags';
 import type { Guidance } from '../clinical/advice/advise';
@@ -30,16 +30,7 @@ export function finalMarkers(markers: DraftMarkerResult[]): MarkerResult[] {
 }
 
 export function retestReport(markers: DraftMarkerResult[]): Report {
-  return {
-    markers: finalMarkers(markers),
-    advice: [],
-    insights: [],
-    corrections: [],
-    referral: null,
-    gpComment: '',
-    gpName: null,
-    rulesVersion: null,
-  };
+  return { ...EMPTY_REPORT, markers: finalMarkers(markers) };
 }
 
 /** Adds each value that the customer was shown and that is now replaced. */

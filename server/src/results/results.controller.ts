@@ -1,0 +1,28 @@
+import { Controller, Get } from '@nestjs/common';
+import type { ResultSet } from '@rowan/core/results/result-set';
+import { Allow, type Caller, Who } from '../access/allow';
+import { IdParam } from '../http/validation';
+import { ResultsService } from './results.service';
+
+@Controller('results')
+export class ResultsController {
+  constructor(private readonly results: ResultsService) {}
+
+  @Get()
+  @Allow('customer')
+  list(@Who() customer: Caller): Promise<ResultSet[]> {
+    return this.results.list(customer.id);
+  }
+
+  @Get('latest')
+  @Allow('customer')
+  latest(@Who() customer: Caller): Promise<ResultSet> {
+    return this.results.latest(customer.id);
+  }
+
+  @Get(':id')
+  @Allow('customer')
+  get(@Who() customer: Caller, @IdParam() id: string): Promise<ResultSet> {
+    return this.results.get(customer.id, id);
+  }
+}
