@@ -145,7 +145,8 @@ CREATE TABLE "notifications" (
 	"body" text NOT NULL,
 	"route" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	"push_held_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "push_devices" (
@@ -353,6 +354,7 @@ CREATE INDEX "lab_messages_open_index" ON "lab_messages" USING btree ("is_same_d
 CREATE INDEX "lab_messages_dismissed_index" ON "lab_messages" USING btree ("dismissed_at") WHERE "lab_messages"."status" = 'dismissed';--> statement-breakpoint
 CREATE INDEX "lab_messages_needs_gp_index" ON "lab_messages" USING btree ("received_at") WHERE "lab_messages"."needs_gp";--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "notifications_push_held_until_index" ON "notifications" USING btree ("push_held_until") WHERE "notifications"."push_held_until" is not null;--> statement-breakpoint
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "result_sets_user_id_sampled_at_index" ON "result_sets" USING btree ("user_id","sampled_at");--> statement-breakpoint
 CREATE INDEX "released_guidance_user_id_index" ON "released_guidance" USING btree ("user_id");--> statement-breakpoint

@@ -6,6 +6,7 @@ import { Database, type Executor, onlyRow } from '../database/database';
 import { Clock } from '../platform/clock';
 import { EmailChannelService } from './email-channel.service';
 import { notifications } from './notifications.tables';
+import { holdPushUntil } from './overnight';
 import { PreferencesService } from './preferences.service';
 import { PushChannelService } from './push-channel.service';
 
@@ -21,13 +22,15 @@ export class NotificationsService {
 
   /** Pass the transaction of whatever caused the message, so that both happen or neither does. */
   async notify(tx: Executor, userId: string, message: Message): Promise<void> {
+    const createdAt = this.clock.now();
+    const channels = channelsFor(message.kind, await this.preferences.get(userId, tx));
+    const pushHeldUntil = channels.push ? holdPushUntil(message.kind, createdAt) : null;
     const { id } = await tx
       .insert(notifications)
-      .values({ ...message, userId, createdAt: this.clock.now() })
+      .values({ ...message, userId, createdAt, pushHeldUntil })
       .returning({ id: notifications.id })
       .then(onlyRow);
-    const channels = channelsFor(message.kind, await this.preferences.get(userId, tx));
-    if (channels.push) await this.push.queue(tx, userId, id);
+    if (channels.push && !pushHeldUntil) await this.push.queue(tx, userId, id);
     if (channels.email) await this.email.queue(tx, id);
   }
 

@@ -2,6 +2,7 @@ import type { PushDevice } from '@rowan/core/notifications/device';
 import type { NotificationKind } from '@rowan/core/notifications/notification';
 import type { NotificationPreferences } from '@rowan/core/notifications/preferences';
 import type { StaffRole } from '@rowan/core/roles';
+import { sql } from 'drizzle-orm';
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { owner } from '../account/account.tables';
 import { bytes, moment, sealed } from '../database/columns';
@@ -20,8 +21,9 @@ export const notifications = pgTable(
     route: text().notNull(),
     createdAt: moment().notNull(),
     readAt: moment(),
+    pushHeldUntil: moment(),
   },
-  (table) => [index().on(table.userId, table.position)],
+  (table) => [index().on(table.userId, table.position), index().on(table.pushHeldUntil).where(sql`${table.pushHeldUntil} is not null`)],
 );
 
 /** A customer with no row has the defaults. */

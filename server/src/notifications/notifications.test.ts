@@ -142,6 +142,20 @@ describe('a message', () => {
   });
 });
 
+describe('just after midnight', () => {
+  test.each([
+    ['payment', 0],
+    ['result', 1],
+  ])('a %s message is pushed %i times at once, and once by eight', async (kind, atOnce) => {
+    await world.setClock('2027-06-07T23:01:00Z');
+    const { tell, received } = await reader();
+    await tell({ kind });
+    const overnight = await received();
+    await world.setClock('2027-06-08T07:00:00Z');
+    expect([overnight.push, (await received()).push]).toEqual([atOnce, 1]);
+  });
+});
+
 describe('a phone', () => {
   test("is not pushed to again while the customer's other phone cannot be reached", async () => {
     const { customer, token, tell } = await reader();

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { PushDevice } from '@rowan/core/notifications/device';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Caller } from '../access/allow';
 import { hashOf } from '../access/tokens';
 import { Database, type Executor } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { type Job, Jobs } from '../jobs/jobs';
+import { Clock } from '../platform/clock';
 import { sessions } from '../sign-in/sign-in.tables';
 import { notifications, pushDevices } from './notifications.tables';
 import { PushGateway } from './push/push-gateway';
@@ -18,9 +19,11 @@ export class PushChannelService {
     private readonly db: Database,
     private readonly vault: Vault,
     private readonly gateway: PushGateway,
+    private readonly clock: Clock,
     jobs: Jobs,
   ) {
     this.job = jobs.define('send_push', (delivery) => this.send(delivery));
+    jobs.everyMinute('release_held_pushes', () => db.transaction((tx) => this.releaseHeld(tx)));
   }
 
   /** A session has one device and a device one session: the latest to sign in on it. */
@@ -55,6 +58,17 @@ export class PushChannelService {
       .where(eq(pushDevices.userId, userId));
     const deliveries = devices.map(({ sessionId }) => `${notificationId}/${sessionId}`);
     if (deliveries.length > 0) await this.job.add(tx, deliveries);
+  }
+
+  private async releaseHeld(tx: Executor): Promise<void> {
+    const due = await tx
+      .update(notifications)
+      .set({ pushHeldUntil: null })
+      .where(lte(notifications.pushHeldUntil, this.clock.now()))
+      .returning();
+    for (const { id, userId, readAt } of due) {
+      if (!readAt) await this.queue(tx, userId, id);
+    }
   }
 
   private async send(delivery: string): Promise<void> {
