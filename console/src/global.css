@@ -22,6 +22,22 @@ h1:focus {
   --input-bg: var(--mantine-color-body);
 }
 
+:root .mantine-Checkbox-input:not(:checked, [data-error]),
+:root .mantine-Radio-radio:not(:checked, [data-error]) {
+  border-color: var(--rowan-outline);
+  background: var(--mantine-color-body);
+}
+
+/* A change of border colour alone is too faint a sign of focus. */
+:root .mantine-Input-input:focus {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+:root .mantine-InputWrapper-description,
+:root .mantine-InputWrapper-error {
+  font-size: var(--mantine-font-size-xs);
+}
+
 .mantine-Checkbox-icon,
 .mantine-Radio-icon {
   color: var(--rowan-on-accent);

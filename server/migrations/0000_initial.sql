@@ -200,6 +200,17 @@ CREATE TABLE "released_guidance" (
 	"sealed_guidance" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "releases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"result_set_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"sealed_report" "bytea" NOT NULL,
+	CONSTRAINT "releases_resultSetId_revision_unique" UNIQUE("result_set_id","revision")
+);
+--> statement-breakpoint
 CREATE TABLE "result_revisions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -310,6 +321,9 @@ ALTER TABLE "result_sets" ADD CONSTRAINT "result_sets_user_id_users_id_fk" FOREI
 ALTER TABLE "result_sets" ADD CONSTRAINT "result_sets_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "released_guidance" ADD CONSTRAINT "released_guidance_result_set_id_result_sets_id_fk" FOREIGN KEY ("result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "released_guidance" ADD CONSTRAINT "released_guidance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "releases" ADD CONSTRAINT "releases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "releases" ADD CONSTRAINT "releases_result_set_id_result_sets_id_fk" FOREIGN KEY ("result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "releases" ADD CONSTRAINT "releases_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_revisions" ADD CONSTRAINT "result_revisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_revisions" ADD CONSTRAINT "result_revisions_result_set_id_result_sets_id_fk" FOREIGN KEY ("result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_contacts" ADD CONSTRAINT "review_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -358,6 +372,7 @@ CREATE INDEX "notifications_push_held_until_index" ON "notifications" USING btre
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "result_sets_user_id_sampled_at_index" ON "result_sets" USING btree ("user_id","sampled_at");--> statement-breakpoint
 CREATE INDEX "released_guidance_user_id_index" ON "released_guidance" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "releases_user_id_index" ON "releases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "result_revisions_user_id_index" ON "result_revisions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "review_contacts_result_set_id_index" ON "review_contacts" USING btree ("result_set_id");--> statement-breakpoint
 CREATE INDEX "review_contacts_user_id_index" ON "review_contacts" USING btree ("user_id");--> statement-breakpoint

@@ -130,7 +130,7 @@ export function AdvicePanel({ review, fields }: { review: Review; fields: Fields
           <Included
             key={code}
             id={code}
-            label={caution ? `${text} (${caution})` : text}
+            label={caution ? `${text}. ${caution}` : text}
             fields={fields}
           />
         ))}

@@ -11,7 +11,7 @@ const ACTIVITY = { low: 'Low', medium: 'Moderate', high: 'High' };
 
 export function PhoneLink({ phone }: { phone: string }): ReactNode {
   return (
-    <Anchor inherit href={`tel:${phone}`} underline="always">
+    <Anchor inherit c="inherit" href={`tel:${phone}`} underline="always">
       {phone.replace(/^(07\d{3})/, '$1 ')}
     </Anchor>
   );
@@ -27,7 +27,7 @@ export function CustomerPanel({ customer }: Pick<Review, 'customer'>): ReactNode
           Phone: <PhoneLink phone={customer.phone} />,
           Smoking: SMOKING[customer.smoking],
           BMI: `${bmi} (${Math.round(heightCm)} cm, ${Math.round(weightKg)} kg)`,
-          'Units a week': customer.alcoholUnitsWeek,
+          Alcohol: `${customer.alcoholUnitsWeek} units a week`,
           Activity: ACTIVITY[customer.activity],
           Goals: customer.goals.map((goal) => GOAL_NAMES[goal]).join(', ') || null,
         }}

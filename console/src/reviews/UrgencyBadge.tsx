@@ -13,8 +13,8 @@ import type { Tone } from '../theme';
 const LOOKS: Record<Referral, { label: string; tone: Tone; icon: Icon }> = {
   same_day: { label: 'Same day', tone: 'urgent', icon: IconAlertTriangle },
   soon: { label: 'Within 2 weeks', tone: 'high', icon: IconClock },
-  routine: { label: 'Routine follow-up', tone: 'info', icon: IconCalendar },
-  none: { label: 'No follow-up', tone: 'neutral', icon: IconCheck },
+  routine: { label: 'Routine referral', tone: 'info', icon: IconCalendar },
+  none: { label: 'No referral', tone: 'neutral', icon: IconCheck },
 };
 
 export function UrgencyBadge({ urgency }: { urgency: Referral }): ReactNode {

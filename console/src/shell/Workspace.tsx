@@ -1,3 +1,4 @@
+import { MantineThemeProvider } from '@mantine/core';
 import type { StaffMember } from '@rowan/core/staff/staff';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +10,9 @@ import { ErrorState } from '../ui/ErrorState';
 import { Shell } from './Shell';
 
 const CRASH = new Error('Something went wrong in the console.');
+
+// Dialogs open inside the workspace, so that they are hidden with it when a session ends.
+const OWN_OVERLAYS = { components: { Portal: { defaultProps: { target: '#overlays' } } } };
 
 function routerFor(member: StaffMember): DataRouter {
   const pages = PAGES.filter(({ roles }) => roles.includes(member.role));
@@ -29,7 +33,10 @@ export function Workspace({ member }: { member: StaffMember }): ReactNode {
   const [router] = useState(() => routerFor(member));
   return (
     <QueryClientProvider client={queries}>
-      <RouterProvider router={router} />
+      <MantineThemeProvider theme={OWN_OVERLAYS}>
+        <RouterProvider router={router} />
+        <div id="overlays" />
+      </MantineThemeProvider>
     </QueryClientProvider>
   );
 }

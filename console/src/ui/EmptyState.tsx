@@ -19,7 +19,7 @@ export function EmptyState({ icon: Icon, title, text, tone = 'accent', action }:
           <Icon size={30} stroke={1.6} aria-hidden />
         </ThemeIcon>
         <Title order={2}>{title}</Title>
-        <Text c="dimmed" maw={440}>
+        <Text c="dimmed" maw={440} mb={4} style={{ textWrap: 'balance' }}>
           {text}
         </Text>
         {action}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Report } from '@rowan/core/results/result-set';
 import type { ReleaseInput } from '@rowan/core/reviews/decisions';
@@ -20,7 +21,7 @@ import { checkClaim, reviewChanged } from './claims';
 import { resultNews } from './messages';
 import { digestOf, needsContact, propose } from './proposal';
 import { correctionsAfter, finalMarkers, isAllRejected, withEdits } from './report';
-import { OUT_OF_QUEUE, releasedGuidance, reviews } from './reviews.tables';
+import { OUT_OF_QUEUE, releasedGuidance, releases, reviews } from './reviews.tables';
 
 type Approved = Guidance & Pick<Report, 'markers' | 'gpComment'>;
 
@@ -62,7 +63,8 @@ export class ReleaseService {
 
       const now = this.clock.now();
       const { userId } = file.kit;
-      await this.publishReport(tx, file, approved, gp, now);
+      const report = await this.signedReport(tx, file, approved, gp, now);
+      await this.publish(tx, file, report, gp, now);
       await this.keepPlanGuidance(tx, file, approved);
       await tx.update(reviews).set(OUT_OF_QUEUE).where(eq(reviews.resultSetId, resultSetId));
       await this.kits.advance(tx, file.kit, 'gp', 'released', now);
@@ -73,39 +75,50 @@ export class ReleaseService {
     });
   }
 
-  private async publishReport(
+  private async signedReport(
     tx: Transaction,
-    { set, released, evidence }: CaseFile,
+    { released }: CaseFile,
     { markers, advice, insights, referral, gpComment, rulesVersion }: Approved,
     gp: Caller,
     now: Date,
-  ): Promise<void> {
+  ): Promise<Report> {
     const { gpName } = await tx
       .select({ gpName: staff.name })
       .from(staff)
       .where(eq(staff.id, gp.id))
       .then(onlyRow);
     const corrections = correctionsAfter(released, markers, now);
-    const report = {
-      markers,
-      advice,
-      insights,
-      corrections,
-      referral,
-      gpComment,
-      gpName,
-      rulesVersion,
-    };
+    return { markers, advice, insights, corrections, referral, gpComment, gpName, rulesVersion };
+  }
+
+  private async publish(
+    tx: Transaction,
+    { set, review, evidence }: CaseFile,
+    report: Report,
+    gp: Caller,
+    now: Date,
+  ): Promise<void> {
     await tx
       .update(resultSets)
       .set({
-        status: isAllRejected(markers) ? 'retest' : 'ready',
+        status: isAllRejected(report.markers) ? 'retest' : 'ready',
         sampledAt: evidence.sampledAt,
         // The 48 hours end at the first release. A correction carries its own time.
         releasedAt: set.releasedAt ?? now,
         sealedReport: this.vault.seal(resultSets.sealedReport, set.id, report),
       })
       .where(eq(resultSets.id, set.id));
+
+    const id = randomUUID();
+    await tx.insert(releases).values({
+      id,
+      userId: set.userId,
+      resultSetId: set.id,
+      revision: review.revision,
+      staffId: gp.id,
+      at: now,
+      sealedReport: this.vault.seal(releases.sealedReport, id, report),
+    });
   }
 
   private async keepPlanGuidance(

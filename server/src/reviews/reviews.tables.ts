@@ -1,4 +1,5 @@
 import type { DraftMarkerResult } from '@rowan/core/results/marker-result';
+import type { Report } from '@rowan/core/results/result-set';
 import type { FlagDecisions } from '@rowan/core/reviews/decisions';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, smallint, unique, uuid } from 'drizzle-orm/pg-core';
@@ -9,6 +10,10 @@ import { resultSets } from '../results/results.tables';
 import { staff } from '../staff/staff.tables';
 
 const resultSet = () => uuid().references(() => resultSets.id, { onDelete: 'cascade' });
+const author = () =>
+  uuid()
+    .notNull()
+    .references(() => staff.id);
 
 /** Each complete answer from the lab: the first, then one a correction. Only a GP reads these. */
 export const resultRevisions = pgTable(
@@ -82,13 +87,26 @@ export const reviewContacts = pgTable(
     id: uuid().primaryKey(),
     userId: owner().notNull(),
     resultSetId: resultSet().notNull(),
-    staffId: uuid()
-      .notNull()
-      .references(() => staff.id),
+    staffId: author(),
     at: moment().notNull(),
     sealedCall: sealed<Call>().notNull(),
   },
   (table) => [index().on(table.resultSetId), index().on(table.userId)],
+);
+
+/** The clinical record: each report as a GP released it, kept when a correction replaces it. */
+export const releases = pgTable(
+  'releases',
+  {
+    id: uuid().primaryKey(),
+    userId: owner().notNull(),
+    resultSetId: resultSet().notNull(),
+    revision: integer().notNull(),
+    staffId: author(),
+    at: moment().notNull(),
+    sealedReport: sealed<Report>().notNull(),
+  },
+  (table) => [unique().on(table.resultSetId, table.revision), index().on(table.userId)],
 );
 
 export type PlanGuidance = Pick<Guidance, 'actions' | 'blockedActions' | 'actionCaution'>;

@@ -1,11 +1,14 @@
 import { labAnswers, rejectedValues } from '@rowan/dev/harness/lab';
 import { releaseResult } from '@rowan/dev/harness/reviews';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { waitingReview } from '../../test/review-factory';
 import { testServer } from '../../test/test-server';
+import { Vault } from '../encryption/vault';
+import { releases } from './reviews.tables';
 
 const server = await testServer();
-const { world } = server;
+const { world, db, app } = server;
 
 async function releasedThenCorrected(vitaminD) {
   const review = await waitingReview(server, { vitamin_d: 34, hba1c: 35 });
@@ -87,6 +90,18 @@ test('released corrections keep each old value, newest first', async () => {
   await labAnswers(world, kit, { vitamin_d: 66 });
   await releaseResult(world, kit);
   expect((await published()).report.corrections.map(({ was }) => was.value)).toEqual([60, 34]);
+});
+
+test("a replaced report stays on record with the GP's comment", async () => {
+  const { kit, resultSetId, published } = await releasedThenCorrected(60);
+  const { report: first } = await published();
+  await releaseResult(world, kit, { gpComment: 'The lab corrected this.' });
+  const [{ id, sealedReport }] = await db
+    .select()
+    .from(releases)
+    .where(eq(releases.resultSetId, resultSetId))
+    .orderBy(releases.revision);
+  expect(app.get(Vault).open(releases.sealedReport, id, sealedReport)).toEqual(first);
 });
 
 test('the customer hears of a correction only once it is released', async () => {

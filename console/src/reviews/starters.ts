@@ -3,7 +3,7 @@ import type { Referral } from '@rowan/core/results/guidance';
 import type { DraftMarkerResult } from '@rowan/core/results/marker-result';
 import type { Review } from '@rowan/core/reviews/review';
 
-interface Starter {
+export interface Starter {
   label: string;
   text: string;
 }
@@ -59,7 +59,7 @@ function summaryOf(markers: Flagged[]): Starter {
 }
 
 /** Only sentences that are true of this result, so that a slip of the hand cannot falsely reassure. */
-export function commentStarters(
+export function startersFor(
   markers: Flagged[],
   { urgency, isCorrection }: Pick<Review, 'urgency' | 'isCorrection'>,
 ): Starter[] {
