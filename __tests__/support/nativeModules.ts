@@ -4,6 +4,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/as
 jest.mock('@react-native-community/datetimepicker', () => require('./fakes/datePicker'));
 jest.mock('@react-native-community/netinfo', () => require('./fakes/netInfo'));
 jest.mock('expo-audio', () => require('./fakes/audio'));
+jest.mock('expo-camera', () => require('./fakes/camera'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

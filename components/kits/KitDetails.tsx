@@ -1,6 +1,7 @@
 import { formatKitId } from '@rowan/core/kits/kit-id';
 import type { Kit } from '@rowan/core/kits/kit';
 import type { ReactNode } from 'react';
+import { formatAddress } from '@/components/address/formatAddress';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { listMarkers } from './wording';
@@ -10,10 +11,7 @@ export function KitDetails({ kit }: { kit: Kit }): ReactNode {
     <ListGroup title="This kit">
       <ListRow title="Kit ID" value={formatKitId(kit.id)} />
       <ListRow title="Tests" description={listMarkers(kit.markerCodes)} />
-      <ListRow
-        title="Delivery address"
-        description={`${kit.address.line1}, ${kit.address.postcode}`}
-      />
+      <ListRow title="Delivery address" description={formatAddress(kit.address)} />
     </ListGroup>
   );
 }

@@ -1,6 +1,7 @@
 import type { StaffRole } from '@rowan/core/roles';
 import type { Icon } from '@tabler/icons-react';
 import type { ComponentType } from 'react';
+import { KIT_PAGES } from './kits/pages';
 import { REVIEW_PAGES } from './reviews/pages';
 import { STAFF_PAGES } from './staff/pages';
 
@@ -20,6 +21,7 @@ export const PAGES: ConsolePage[] = [
   // Operations: labs
 
   // Operations: kits
+  ...KIT_PAGES,
 
   // Operations: clinics
 

@@ -1,10 +1,22 @@
+import type { Order } from '@rowan/core/billing/order';
 import type { PreTestAnswers } from '@rowan/core/kits/answers';
 import type { Kit } from '@rowan/core/kits/kit';
 import type { RejectReason } from '@rowan/core/results/marker-result';
-import type { Customer } from './customers';
+import { type Customer, newCustomer } from './customers';
+import { orderKit } from './orders';
 import type { World } from './world';
 
 type KitRef = Pick<Kit, 'id'>;
+
+/** A new customer, and the kit that they have just ordered. */
+export async function newKit(
+  world: World,
+  order?: Partial<Order>,
+): Promise<{ customer: Customer; kit: Kit }> {
+  const customer = await newCustomer(world);
+  const { kit } = await orderKit(customer, order);
+  return { customer, kit };
+}
 
 export async function dispatchKit(world: World, kit: KitRef): Promise<void> {
   const shipper = await world.as('shipper');

@@ -7,6 +7,7 @@ const BLOOD = {
   empty: null,
   begun: 'M-9 54a9 9 0 0 0 18 0Z',
   full: 'M-9 24V54a9 9 0 0 0 18 0V24Z',
+  upsideDown: 'M-9 0V42H9V0Z',
 };
 
 interface Props extends Pick<Tube, 'cap'> {

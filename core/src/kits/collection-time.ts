@@ -22,7 +22,7 @@ export interface CollectionTime extends CollectionWindow {
 }
 
 /** A sample posted on this day reaches the lab on the next, with no weekend or holiday between. */
-export function isPostingDay(day: CalendarDate, bankHolidays: readonly CalendarDate[]): boolean {
+function isPostingDay(day: CalendarDate, bankHolidays: readonly CalendarDate[]): boolean {
   const isHeldUp = bankHolidays.includes(day) || bankHolidays.includes(plusDays(day, 1));
   return getISODay(parseISO(day)) <= THURSDAY && !isHeldUp;
 }

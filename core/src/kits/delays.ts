@@ -11,7 +11,8 @@ const POSTING_HOURS = 24;
 
 const AT_THE_LAB: KitStatus[] = ['received', 'validating', 'awaiting_gp'];
 
-export const DELAYS = ['not_dispatched', 'not_delivered', 'not_received', 'not_released'] as const;
+/** The most pressing comes first. */
+export const DELAYS = ['not_released', 'not_received', 'not_delivered', 'not_dispatched'] as const;
 export type Delay = (typeof DELAYS)[number];
 
 /** Operations see this many of the longest waits for each kind of delay. */

@@ -1,8 +1,7 @@
 import type { Order } from '@rowan/core/billing/order';
 import type { Kit } from '@rowan/core/kits/kit';
-import { type Customer, newCustomer } from '../../harness/customers';
-import { collectKit, deliverKit, postKit, receiveKit, rejectKit } from '../../harness/kits';
-import { orderKit } from '../../harness/orders';
+import type { Customer } from '../../harness/customers';
+import { collectKit, deliverKit, newKit, postKit, receiveKit, rejectKit } from '../../harness/kits';
 import type { Scenes, Stage } from '../scene';
 
 const TWO_TUBES = ['hba1c', 'vitamin_d', 'triglycerides', 'tsh'];
@@ -16,8 +15,7 @@ async function openDeliveredKit(
   { world, signIn, open }: Stage,
   scenario: Scenario = {},
 ): Promise<void> {
-  const customer = await newCustomer(world);
-  const { kit } = await orderKit(customer, { markerCodes: TWO_TUBES, ...scenario.order });
+  const { customer, kit } = await newKit(world, { markerCodes: TWO_TUBES, ...scenario.order });
   await world.advanceClock({ days: 1, hours: 11 });
   await deliverKit(world, kit);
   await scenario.afterwards?.(customer, kit);

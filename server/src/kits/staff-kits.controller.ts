@@ -13,14 +13,14 @@ export class StaffKitsController {
   ) {}
 
   @Get('overdue')
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   listOverdue(): Promise<OverdueKit[]> {
     return this.overdue.list();
   }
 
   @Post(':id/lost')
   @HttpCode(204)
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   declareLost(@Who() member: Caller, @KitIdParam() id: string): Promise<void> {
     return this.replacements.declareLost(member, id);
   }
