@@ -25,11 +25,11 @@ export default function WelcomeRoute(): ReactNode {
       <Column gap="lg" justify="space-evenly" style={{ flexGrow: 1 }}>
         <Column align="center">
           <Logo withName />
-          <Drawing name="kit" width={250} />
+          <Drawing name="kit" />
           <Intro
             align="center"
-            title="Know your health, from home"
-            message="Blood tests you choose, with results you can understand."
+            title="Know your health"
+            message="Home blood tests, clearly explained."
           />
         </Column>
         <ListGroup>

@@ -34,7 +34,7 @@ test('feet and stone are saved as centimetres and kilograms', async () => {
   await fill('Stone', '11');
   await fill('Pounds', '4');
   await press('Continue');
-  await answerSteps('habits', 'consent');
+  await answerSteps('activity', 'consent');
 
   await findOpenTab('Home');
   expect(await customer.get('/profile')).toMatchObject({ heightCm: 177.8, weightKg: 71.7 });
@@ -61,7 +61,7 @@ test('a height that could mean two things is queried', async () => {
 });
 
 test('a blank answer about alcohol is not taken as none', async () => {
-  await answerSteps('contact', 'habits');
+  await answerSteps('contact', 'smoking');
 
   await press('Continue');
 

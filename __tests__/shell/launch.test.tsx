@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { newCustomer, signIn } from '@/dev/harness/customers';
+import { orderKit } from '@/dev/harness/orders';
 import { useAppearance } from '@/stores/appearance';
 import { goOffline, goOnline, killApp, launchApp, openApp, relaunchApp } from '../support/app';
 import { press } from '../support/gestures';
@@ -12,6 +14,17 @@ test('a link opens its screen from a cold start', async () => {
   await openApp(await newCustomer(world), '/plan');
 
   expect(await findOpenTab('Plan')).toBeOnTheScreen();
+});
+
+test('a screen that a link opens from a cold start has Home beneath it', async () => {
+  const customer = await newCustomer(world);
+  const { kit } = await orderKit(customer);
+  await openApp(customer, `/kits/${kit.id}`);
+  expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+
+  act(() => router.back());
+
+  expect(await findOpenTab('Home')).toBeOnTheScreen();
 });
 
 test('a link leads someone who is signed out to the welcome screen', async () => {

@@ -13,10 +13,8 @@ const ANSWERS = {
     await fill('Centimetres', '168');
     await fill('Kilograms', '64');
   },
-  async habits() {
-    await press("I've never smoked", 'radio');
-    await press('Active', 'radio');
-  },
+  activity: () => press('Active', 'radio'),
+  smoking: () => press("I've never smoked", 'radio'),
   alcohol: () => fill('Alcohol in a usual week', '6'),
   goals: () => press('More energy', 'checkbox'),
   consent: () => press(/I agree/, 'checkbox'),

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Intro } from '@/components/ui/Intro';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { signOut } from '@/services/auth';
 import { saveProfile } from '@/stores/profile';
 import { showOnForm } from '@/utils/formErrors';
@@ -16,6 +17,7 @@ export function Onboarding(): ReactNode {
   const index = STEPS.indexOf(step);
   const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
   const failure = form.formState.errors.root?.message;
+  useAnnouncement(step.title);
 
   async function continueTo(later: Step): Promise<void> {
     if (await form.trigger(step.asks, { shouldFocus: true })) setStep(later);
@@ -54,7 +56,9 @@ export function Onboarding(): ReactNode {
     >
       <Intro title={step.title} message={step.message} />
       <step.Fields control={form.control} />
-      {!previous && <Button variant="quiet" compact label="Sign out" onPress={signOut} />}
+      {!previous && (
+        <Button variant="quiet" compact label="Use a different email" onPress={signOut} />
+      )}
     </Screen>
   );
 }

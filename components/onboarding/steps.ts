@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
+import { ActivityField } from '@/components/profile/ActivityField';
 import { AlcoholField } from '@/components/profile/AlcoholField';
 import { BirthFields } from '@/components/profile/BirthFields';
 import { BodyFields } from '@/components/profile/BodyFields';
 import { ContactFields } from '@/components/profile/ContactFields';
 import { GoalsField } from '@/components/profile/GoalsField';
-import { HabitFields } from '@/components/profile/HabitFields';
+import { SmokingField } from '@/components/profile/SmokingField';
 import type { ProfileAnswers, ProfileFieldProps } from '@/components/profile/useProfileForm';
 import { ConsentField } from './ConsentField';
 
@@ -35,14 +36,20 @@ export const STEPS: [Step, ...Step[]] = [
     Fields: BodyFields,
   },
   {
-    title: 'Everyday habits',
-    message: 'Smoking and exercise both show in your blood.',
-    asks: ['smoking', 'activity'],
-    Fields: HabitFields,
+    title: 'Being active',
+    message: 'How much you move shows in your blood sugar and cholesterol.',
+    asks: ['activity'],
+    Fields: ActivityField,
   },
   {
-    title: 'How much do you drink?',
-    message: 'Alcohol can affect your liver, iron and cholesterol results.',
+    title: 'Smoking',
+    message: 'Your answer helps the GP to give advice that fits.',
+    asks: ['smoking'],
+    Fields: SmokingField,
+  },
+  {
+    title: 'Alcohol',
+    message: 'What you drink can affect your liver, iron and cholesterol results.',
     asks: ['alcoholUnitsWeek'],
     Fields: AlcoholField,
   },

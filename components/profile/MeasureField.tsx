@@ -19,10 +19,21 @@ interface Props extends ProfileFieldProps {
 }
 
 const SYSTEMS: System[] = ['metric', 'imperial'];
+const SWITCH_WIDTH = 132;
 
 export function MeasureField({ control, name, title, scale, units }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const measure: Measure = field.value;
+  const systems = SYSTEMS.map((value) => ({
+    value,
+    label: units[value].short,
+    spoken: `Use ${units[value].main.toLowerCase()}`,
+  }));
+
+  function convertTo(system: System): void {
+    if (system === measure.system) return;
+    field.onChange(toMeasure(scale, system, readMeasure(scale, measure).value));
+  }
 
   function box(part: 'main' | 'rest'): ReactNode {
     const label = units[measure.system][part];
@@ -45,19 +56,14 @@ export function MeasureField({ control, name, title, scale, units }: Props): Rea
         <Text role="heading" variant="subheading">
           {title}
         </Text>
-        <SegmentedControl
-          label={`${title} units`}
-          options={SYSTEMS.map((value) => ({
-            value,
-            label: units[value].short,
-            spoken: `Use ${units[value].main.toLowerCase()}`,
-          }))}
-          value={measure.system}
-          onChange={(system) => {
-            if (system !== measure.system)
-              field.onChange(toMeasure(scale, system, readMeasure(scale, measure).value));
-          }}
-        />
+        <Column style={{ minWidth: SWITCH_WIDTH }}>
+          <SegmentedControl
+            label={`${title} units`}
+            options={systems}
+            value={measure.system}
+            onChange={convertTo}
+          />
+        </Column>
       </Row>
       <Field error={fieldState.error?.message}>
         <Row gap="ms">

@@ -6,4 +6,9 @@ export const scenes: Scenes = {
     await signIn(await newCustomer(world));
     await open('/nowhere');
   },
+  async 'cold-start-offline'({ world, signIn, open, goOffline }) {
+    await signIn(await newCustomer(world));
+    await goOffline();
+    await open('/');
+  },
 };

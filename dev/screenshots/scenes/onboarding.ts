@@ -13,9 +13,8 @@ const ANSWERS: Scenes = {
     await fill('Kilograms', '64');
     await tap('Use stone');
   },
-  async habits({ tap }) {
-    for (const name of ["I've never smoked", 'Active']) await tap(name);
-  },
+  activity: ({ tap }) => tap('Active'),
+  smoking: ({ tap }) => tap("I've never smoked"),
   alcohol: ({ fill }) => fill('Alcohol in a usual week', '6'),
   async goals({ tap }) {
     for (const name of ['More energy', 'A healthy heart']) await tap(name);
