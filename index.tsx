@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/components/shell/App';
 import { createPhonePush } from '@/services/phonePush';
+import { createPhoneSharing } from '@/services/phoneSharing';
 import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
 
@@ -14,6 +15,7 @@ const services: Services = {
   fetch,
   clock: { now: () => new Date() },
   secureStore: keychain,
+  fileSharing: createPhoneSharing(),
   push: createPhonePush(),
 };
 

@@ -11,14 +11,25 @@ export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   body?: unknown;
+  /** The media type of a reply that is wanted as bytes. */
+  fileType?: string;
 }
 
 interface Answer {
   status: number;
-  text: string;
+  content: string | Uint8Array;
 }
 
-async function exchange({ method, path, body }: ApiRequest, token: string | null): Promise<Answer> {
+async function contentOf(response: Response, fileType?: string): Promise<Answer['content']> {
+  const isFile =
+    fileType && response.ok && response.headers.get('content-type')?.startsWith(fileType);
+  return isFile ? new Uint8Array(await response.arrayBuffer()) : response.text();
+}
+
+async function exchange(
+  { method, path, body, fileType }: ApiRequest,
+  token: string | null,
+): Promise<Answer> {
   const { apiUrl, fetch } = services();
   const timeout = new AbortController();
   let timer = setTimeout(() => timeout.abort(), ANSWER_TIMEOUT_MS);
@@ -34,7 +45,7 @@ async function exchange({ method, path, body }: ApiRequest, token: string | null
     });
     clearTimeout(timer);
     timer = setTimeout(() => timeout.abort(), DOWNLOAD_TIMEOUT_MS);
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, content: await contentOf(response, fileType) };
   } catch {
     throw new ApiError(timeout.signal.aborted ? TIMED_OUT : OFFLINE);
   } finally {
@@ -43,10 +54,11 @@ async function exchange({ method, path, body }: ApiRequest, token: string | null
 }
 
 /** A proxy or a hotel's Wi-Fi may answer in our server's place, and its status means nothing. */
-function readAnswer<Reply>({ status, text }: Answer): Reply {
+function readAnswer<Reply>({ status, content }: Answer): Reply {
+  if (typeof content !== 'string') return content as Reply;
   let body;
   try {
-    body = JSON.parse(text || 'null');
+    body = JSON.parse(content || 'null');
   } catch {
     throw new ApiError(UNEXPECTED);
   }
@@ -68,10 +80,12 @@ async function send<Reply>(request: ApiRequest): Promise<Reply> {
   }
 }
 
-/** Every call gives the reply's JSON or throws an `ApiError`. */
+/** Every call gives the reply's JSON, or a file's bytes, or throws an `ApiError`. */
 export const api = {
   send,
   get: <Reply>(path: string): Promise<Reply> => send({ method: 'GET', path }),
+  getFile: (path: string, fileType: string): Promise<Uint8Array> =>
+    send({ method: 'GET', path, fileType }),
   post: <Reply>(path: string, body?: unknown): Promise<Reply> =>
     send({ method: 'POST', path, body }),
   put: <Reply>(path: string, body?: unknown): Promise<Reply> => send({ method: 'PUT', path, body }),

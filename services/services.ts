@@ -6,6 +6,17 @@ export interface SecureStore {
   remove(name: string): Promise<void>;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface FileSharing {
+  /** Offers a temporary copy to the phone's share sheet, and deletes it afterwards. */
+  share(file: SharedFile): Promise<void>;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services {
   apiUrl: string;
@@ -13,6 +24,7 @@ export interface Services {
   clock: { now(): Date };
   secureStore: SecureStore;
   push: PushService;
+  fileSharing: FileSharing;
 }
 
 let provided: Services | undefined;

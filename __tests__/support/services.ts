@@ -1,19 +1,22 @@
 import { serverClock } from '@/dev/phone/serverClock';
 import { createPhonePush } from '@/services/phonePush';
-import type { Services } from '@/services/services';
+import type { Services, SharedFile } from '@/services/services';
 import { resetSystem } from './fakes/notifications';
 import { phoneFetch } from './network';
 import { world } from './world';
 
+export const sharedFiles: SharedFile[] = [];
 export const keychain = new Map<string, string>();
 
 /** Made afresh for each test, and kept across its relaunches. */
 export function createServices(): Services {
   resetSystem();
+  sharedFiles.length = 0;
   return {
     apiUrl: world.url,
     fetch: phoneFetch,
     clock: serverClock,
+    fileSharing: { share: async (file) => void sharedFiles.push(file) },
     push: createPhonePush(),
     secureStore: {
       get: async (name) => keychain.get(name) ?? null,

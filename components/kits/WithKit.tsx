@@ -1,12 +1,12 @@
 import type { Kit } from '@rowan/core/kits/kit';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { goBack } from '@/components/navigation/goBack';
 import { Awaiting } from '@/components/ui/Awaiting';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { refresh } from '@/services/sync';
+import { useIsFresh } from '@/hooks/useIsFresh';
 import { kitsStore } from '@/stores/kits';
 
 /** Finds the kit that the route names, and stands in for its screen until then. */
@@ -16,15 +16,12 @@ export function WithKit({ children }: { children: (kit: Kit) => ReactNode }): Re
   return kit ? children(kit) : <MissingKit />;
 }
 
-/** A notification can name a kit that is newer than the cache, so the server is asked first. */
 function MissingKit(): ReactNode {
-  const error = useStore(kitsStore, (state) => state.error);
-  const [hasAsked, setHasAsked] = useState(false);
-  useEffect(() => void refresh().then(() => setHasAsked(true)), []);
+  const isFresh = useIsFresh(kitsStore);
 
   return (
     <Screen title="Your kit">
-      {hasAsked && !error ? (
+      {isFresh ? (
         <EmptyState
           drawing="kit"
           title="We couldn't find that kit"

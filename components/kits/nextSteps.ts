@@ -31,8 +31,12 @@ export function nextSteps(kit: Kit): Action[] {
     steps.push(link('See your results', `/results/${kit.resultSetId}`));
   }
 
+  const freeKit = freeKitStep(kit);
+  return freeKit ? [...steps, freeKit] : steps;
+}
+
+export function freeKitStep(kit: Kit): Action | null {
+  if (kit.replacedByKitId) return link('Track your new kit', `/kits/${kit.replacedByKitId}`);
   const offer = freeKitOffer(kit);
-  if (offer) steps.push(link(`Get a free ${offer.kind}`, `${here}/replace`));
-  if (kit.replacedByKitId) steps.push(link('Track your new kit', `/kits/${kit.replacedByKitId}`));
-  return steps;
+  return offer && link(`Get a free ${offer.kind}`, `/kits/${kit.id}/replace`);
 }

@@ -2,8 +2,10 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { App } from '@/components/shell/App';
+import { createPhoneSharing } from '@/services/phoneSharing';
 import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
+import { browserDownloads } from './browserDownloads';
 import { browserServices } from './browserServices';
 import { fetchAndFollowClock, serverClock } from './serverClock';
 import { standInPush } from './standInPush';
@@ -19,6 +21,7 @@ const services: Services = {
   fetch: fetchAndFollowClock,
   clock: serverClock,
   secureStore: keychain,
+  fileSharing: Platform.OS === 'web' ? browserDownloads : createPhoneSharing(),
   push: standInPush,
   ...(Platform.OS === 'web' && browserServices(apiUrl)),
 };

@@ -34,3 +34,11 @@ export function historyOf(sets: readonly ResultSet[]): Map<string, HistoryPoint[
 export function lastKnownValues(sets: readonly ResultSet[]): HistoryPoint[] {
   return [...historyOf(sets).values()].flatMap((points) => points.slice(0, 1));
 }
+
+/** The history that lay behind one of the sets. */
+export function historyBefore(
+  sets: readonly ResultSet[],
+  resultSetId: string,
+): Map<string, HistoryPoint[]> {
+  return historyOf(sets.slice(sets.findIndex(({ id }) => id === resultSetId) + 1));
+}

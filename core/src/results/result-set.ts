@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar';
+import { type Instant, londonDate } from '../calendar';
 import type { AdviceItem, Insight, Referral } from './guidance';
 import type { MarkerResult } from './marker-result';
 
@@ -45,4 +45,18 @@ export interface ResultSet extends Report {
   sampledAt: Instant;
   receivedAt: Instant;
   releasedAt: Instant | null;
+}
+
+export const SAMPLE_TYPES: Record<ResultSet['collection'], string> = {
+  home: 'Finger-prick, at home',
+  clinic: 'From a vein, at a clinic',
+};
+
+/** Null when nobody recorded it. */
+export function sampleTakenAt({ sampledAt, receivedAt }: ResultSet): Instant | null {
+  return sampledAt === receivedAt ? null : sampledAt;
+}
+
+export function reportFileName({ sampledAt }: ResultSet): string {
+  return `Rowan-results-${londonDate(sampledAt)}.pdf`;
 }
