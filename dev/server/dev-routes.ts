@@ -11,6 +11,7 @@ import { z } from 'zod';
 import type { Fakes } from '../fakes/fakes';
 import { paymentSwitchesSchema } from '../fakes/payment-behaviour';
 import { authenticatorCode } from './authenticator-code';
+import { addSampleHistory, sampleHistorySchema } from './sample-history';
 import { sampleToken } from './sample-tokens';
 
 const LOOPBACK = /^(::1|(::ffff:)?127\..+)$/;
@@ -50,6 +51,10 @@ export function addDevRoutes(
     await app.get(Jobs).runDue();
     return { now: clock.now() };
   });
+
+  fastify.post('/dev/history', LOOPBACK_ONLY, ({ body }) =>
+    addSampleHistory(app, parseInput(sampleHistorySchema, body)),
+  );
 
   fastify.post('/dev/jobs', LOOPBACK_ONLY, async () => {
     await app.get(Jobs).runDue();
