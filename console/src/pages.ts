@@ -2,6 +2,7 @@ import type { StaffRole } from '@rowan/core/roles';
 import type { Icon } from '@tabler/icons-react';
 import type { ComponentType } from 'react';
 import { KIT_PAGES } from './kits/pages';
+import { CLINIC_PAGES } from './clinics/pages';
 import { REVIEW_PAGES } from './reviews/pages';
 import { STAFF_PAGES } from './staff/pages';
 
@@ -24,6 +25,7 @@ export const PAGES: ConsolePage[] = [
   ...KIT_PAGES,
 
   // Operations: clinics
+  ...CLINIC_PAGES,
 
   // Editor
 

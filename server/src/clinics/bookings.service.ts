@@ -115,7 +115,7 @@ export class BookingsService {
   }
 
   async describe(tx: Transaction, booking: BookingRow): Promise<ClinicBooking> {
-    return toClinicBooking(booking, await this.clinics.get(tx, booking.clinicId));
+    return toClinicBooking(booking, await this.clinics.get(booking.clinicId, tx));
   }
 
   private async dropIfMissed(tx: Transaction, booking: BookingRow): Promise<void> {
@@ -153,7 +153,7 @@ export class BookingsService {
     news: BookingNews,
     booking: BookingRow,
   ): Promise<ClinicBooking> {
-    const clinic = await this.clinics.get(tx, booking.clinicId);
+    const clinic = await this.clinics.get(booking.clinicId, tx);
     await this.notifications.notify(tx, booking.userId, bookingMessage(news, booking, clinic));
     return toClinicBooking(booking, clinic);
   }

@@ -38,11 +38,11 @@ export class ClinicsService {
   }
 
   async withAllFreeSlots(id: string): Promise<Clinic> {
-    const clinic = await this.get(this.db, id);
+    const clinic = await this.get(id);
     return this.withFreeSlots(clinic, await this.fullSlots([clinic]), Infinity);
   }
 
-  async get(db: Executor, id: string): Promise<ClinicRow> {
+  async get(id: string, db: Executor = this.db): Promise<ClinicRow> {
     const [clinic] = await db.select().from(clinics).where(eq(clinics.id, id));
     if (!clinic) throw notFound('clinic');
     return clinic;

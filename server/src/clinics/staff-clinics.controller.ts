@@ -28,6 +28,12 @@ export class StaffClinicsController {
     return this.clinics.all();
   }
 
+  @Get('clinics/:id')
+  @Allow('operations')
+  get(@IdParam() id: string): Promise<ManagedClinic> {
+    return this.clinics.get(id);
+  }
+
   @Post('clinics')
   @Allow('operations')
   add(
