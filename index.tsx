@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/components/shell/App';
+import { billingWithoutWallet } from '@/services/billing';
 import { createPhonePush } from '@/services/phonePush';
 import { createPhoneSharing } from '@/services/phoneSharing';
 import type { Services } from '@/services/services';
@@ -17,6 +18,7 @@ const services: Services = {
   secureStore: keychain,
   fileSharing: createPhoneSharing(),
   push: createPhonePush(),
+  billing: billingWithoutWallet,
 };
 
 registerRootComponent(() => <App routes={routes} services={services} />);

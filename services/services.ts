@@ -1,3 +1,4 @@
+import type { BillingService } from './billing';
 import type { PushService } from './pushService';
 
 export interface SecureStore {
@@ -25,6 +26,7 @@ export interface Services {
   secureStore: SecureStore;
   push: PushService;
   fileSharing: FileSharing;
+  billing: BillingService;
 }
 
 let provided: Services | undefined;

@@ -1,3 +1,4 @@
+import { fakeBilling } from '@/dev/phone/fakeBilling';
 import { serverClock } from '@/dev/phone/serverClock';
 import { createPhonePush } from '@/services/phonePush';
 import type { Services, SharedFile } from '@/services/services';
@@ -18,6 +19,7 @@ export function createServices(): Services {
     clock: serverClock,
     fileSharing: { share: async (file) => void sharedFiles.push(file) },
     push: createPhonePush(),
+    billing: fakeBilling,
     secureStore: {
       get: async (name) => keychain.get(name) ?? null,
       set: async (name, value) => void keychain.set(name, value),

@@ -10,3 +10,5 @@ export function formatPounds(pounds: number): string {
   const digits = Number.isInteger(pounds) ? 0 : 2;
   return `£${pounds.toLocaleString('en-GB', { minimumFractionDigits: digits, maximumFractionDigits: digits })}`;
 }
+
+export const formatPence = (pence: Pence): string => formatPounds(toPounds(pence));

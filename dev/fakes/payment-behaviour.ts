@@ -9,6 +9,21 @@ export type PaymentBehaviour = z.infer<typeof behaviour>;
 export const paymentSwitchesSchema = z.object({ wallet: behaviour, renewals: behaviour });
 export type PaymentSwitches = z.infer<typeof paymentSwitchesSchema>;
 
-export const SLOW_MS = 3_000;
+const SLOW_MS = 3_000;
 
 export const CARD_DECLINED: Declined = { declined: true, reason: 'Your card was declined.' };
+
+export const WALLET_HEADER = 'x-dev-wallet';
+
+/** A test token is the name of a behaviour, anywhere in some text. */
+export function tokenIn(text: string | null): PaymentBehaviour | undefined {
+  return behaviour.options.find((token) => text?.toLowerCase().includes(token));
+}
+
+export async function behave<Answer>(how: PaymentBehaviour, work: () => Answer): Promise<Answer> {
+  if (how === 'unreachable') throw new Error('The fake payment service is unreachable');
+  if (how === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
+  const answer = work();
+  if (how === 'timeout') throw new Error('The fake payment service timed out');
+  return answer;
+}

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Declined } from '@rowan/core/billing/payment';
 import type { Pence } from '@rowan/core/money';
 import type {
@@ -7,12 +6,7 @@ import type {
   PaymentGateway,
   Transfer,
 } from '@rowan/server/billing/payment-gateway';
-import {
-  CARD_DECLINED,
-  type PaymentBehaviour,
-  type PaymentSwitches,
-  SLOW_MS,
-} from './payment-behaviour';
+import { behave, CARD_DECLINED, type PaymentSwitches, tokenIn } from './payment-behaviour';
 
 /** Money that left a card. */
 export interface Charge {
@@ -25,11 +19,6 @@ export interface Charge {
 
 const NOT_YOURS: Declined = { declined: true, reason: 'We couldn’t find that payment.' };
 
-const hasToken = (paymentRef: string, token: string): boolean =>
-  paymentRef.toLowerCase().replaceAll('_', '-').includes(token);
-
-const TOKENS: PaymentBehaviour[] = ['decline', 'unreachable', 'slow'];
-
 /**
  * Any reference is a good payment unless it holds a test token (docs/billing.md lists them).
  * Nothing has to be registered first, so subscriptions keep renewing after a restart.
@@ -41,10 +30,10 @@ export class FakePaymentGateway implements PaymentGateway {
   private readonly refundKeys = new Set<string>();
 
   confirm({ paymentRef, userId, expectedPence }: Confirmation): Promise<Outcome> {
-    const behaviour = TOKENS.find((token) => hasToken(paymentRef, token)) ?? 'approve';
-    return answer(behaviour, () => {
+    const behaviour = tokenIn(paymentRef) ?? 'approve';
+    return behave(behaviour, () => {
       if (behaviour === 'decline') return CARD_DECLINED;
-      const amountPence = expectedPence - (hasToken(paymentRef, 'wrong-amount') ? 100 : 0);
+      const amountPence = expectedPence - (paymentRef.includes('wrong-amount') ? 100 : 0);
       const charge = this.charges.get(paymentRef) ?? {
         card: paymentRef,
         userId,
@@ -57,7 +46,7 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   chargeAgain(charge: Transfer): Promise<Outcome> {
-    return answer(this.switches.renewals, () => {
+    return behave(this.switches.renewals, () => {
       const outcome = this.outcomes.get(charge.key) ?? this.take(charge);
       this.outcomes.set(charge.key, outcome);
       return outcome;
@@ -65,11 +54,11 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   lookUp(key: string): Promise<Outcome | null> {
-    return answer(this.switches.renewals, () => this.outcomes.get(key) ?? null);
+    return behave(this.switches.renewals, () => this.outcomes.get(key) ?? null);
   }
 
   refund({ key, paymentRef, amountPence }: Transfer): Promise<void> {
-    return answer(this.switches.renewals, () => {
+    return behave(this.switches.renewals, () => {
       const charge = this.charges.get(paymentRef);
       if (charge && !this.refundKeys.has(key)) charge.refundedPence += amountPence;
       this.refundKeys.add(key);
@@ -77,19 +66,11 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   private take({ key, paymentRef: card, amountPence }: Transfer): Outcome {
-    if (hasToken(card, 'expiring')) return { declined: true, reason: 'Your card has expired.' };
+    if (card.includes('expiring')) return { declined: true, reason: 'Your card has expired.' };
     if (this.switches.renewals === 'decline') return CARD_DECLINED;
 
     const paymentRef = `renewal-${key}`;
     this.charges.set(paymentRef, { card, userId: null, amountPence, refundedPence: 0 });
     return { paymentRef, amountPence };
   }
-}
-
-async function answer<Answer>(behaviour: PaymentBehaviour, work: () => Answer): Promise<Answer> {
-  if (behaviour === 'unreachable') throw new Error('The fake payment gateway is unreachable');
-  if (behaviour === 'slow') await sleep(SLOW_MS);
-  const result = work();
-  if (behaviour === 'timeout') throw new Error('The fake payment gateway timed out');
-  return result;
 }

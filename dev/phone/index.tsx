@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
 import { browserDownloads } from './browserDownloads';
 import { browserServices } from './browserServices';
+import { fakeBilling } from './fakeBilling';
 import { fetchAndFollowClock, serverClock } from './serverClock';
 import { standInPush } from './standInPush';
 
@@ -23,6 +24,7 @@ const services: Services = {
   secureStore: keychain,
   fileSharing: Platform.OS === 'web' ? browserDownloads : createPhoneSharing(),
   push: standInPush,
+  billing: fakeBilling,
   ...(Platform.OS === 'web' && browserServices(apiUrl)),
 };
 

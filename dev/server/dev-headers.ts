@@ -1,12 +1,13 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { Fakes } from '../fakes/fakes';
 import { CLOCK_HEADER } from '../fakes/movable-clock';
+import { WALLET_HEADER } from '../fakes/payment-behaviour';
 import { LOOPBACK_ONLY } from './dev-routes';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
 /** Tells the dev phone the time, and lets a browser preview on this machine call the API. */
-export function addDevHeaders(app: NestFastifyApplication, { clock }: Fakes): void {
+export function addDevHeaders(app: NestFastifyApplication, { clock, paymentGateway }: Fakes): void {
   const fastify = app.getHttpAdapter().getInstance();
 
   fastify.options('*', LOOPBACK_ONLY, (_request, reply) => reply.code(204).send());
@@ -14,6 +15,7 @@ export function addDevHeaders(app: NestFastifyApplication, { clock }: Fakes): vo
   // A CORS plugin added now would run after the access check, so a browser could not read a 401.
   fastify.addHook('onSend', ({ headers: { origin = '' } }, reply, _payload, done) => {
     reply.header(CLOCK_HEADER, clock.now().toISOString());
+    reply.header(WALLET_HEADER, paymentGateway.switches.wallet);
     // A preview's images and audio are asked for with no origin.
     reply.header('cross-origin-resource-policy', 'same-site');
     if (LOOPBACK_ORIGIN.test(origin)) {

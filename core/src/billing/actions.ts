@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { type CalendarDate, daysBetween, plusDays, plusMonths } from '../calendar';
 import type { ErrorBody } from '../errors';
 import { calendarDate } from '../fields';
-import { type Order, orderSchema, quoteFor } from './order';
+import type { Kit } from '../kits/kit';
+import { type Pence, toPence } from '../money';
+import { isSamePackage, type Order, orderOf, orderSchema, quoteFor } from './order';
 import { afterPause, dayOfMonth, later, NOT_DECLINED, NOT_PAUSED } from './schedule';
 import type { Subscription } from './subscription';
 
@@ -18,6 +20,9 @@ function upTo(most: number, unit: string): z.ZodNumber {
 /** The `nextDispatch` that the caller saw. With it, a request sent twice moves the date once. */
 const from = calendarDate.optional();
 
+/** With it, a request meant for an ended subscription cannot reach the one that followed. */
+const subscriptionId = z.guid('Give the id of the subscription.').toLowerCase().optional();
+
 export const subscriptionActionSchema = z.discriminatedUnion(
   'action',
   [
@@ -30,7 +35,8 @@ export const subscriptionActionSchema = z.discriminatedUnion(
       }),
     z.object({ action: z.literal('delay'), weeks: upTo(LONGEST_DELAY_WEEKS, 'weeks'), from }),
     z.object({ action: z.literal('pause'), months: upTo(LONGEST_PAUSE_MONTHS, 'months'), from }),
-    z.object({ action: z.enum(['resume', 'cancel', 'retry']) }),
+    z.object({ action: z.literal('resume') }),
+    z.object({ action: z.enum(['cancel', 'retry']), subscriptionId }),
   ],
   'Choose change, delay, pause, resume, cancel or retry.',
 );
@@ -46,12 +52,13 @@ const REFUSALS = {
 };
 
 function refusalCode(
-  { status, nextDispatch }: Subscription,
+  { id, status, nextDispatch }: Subscription,
   request: SubscriptionAction,
   today: CalendarDate,
 ): keyof typeof REFUSALS | null {
   const { action } = request;
-  if (status === 'cancelled') return 'subscription_cancelled';
+  const meantFor = ('subscriptionId' in request && request.subscriptionId) || id;
+  if (status === 'cancelled' || meantFor !== id) return 'subscription_cancelled';
   if (action === 'resume' && status !== 'paused') return 'not_paused';
   if (action === 'retry' && status !== 'payment_failed') return 'nothing_to_retry';
   if (action !== 'delay' && action !== 'pause') return null;
@@ -73,11 +80,10 @@ export function refusalOf(
 }
 
 function changed(subscription: Subscription, change: Partial<Order>): Subscription {
-  const { markerCodes, collection, frequencyMonths, address } = { ...subscription, ...change };
+  const order = orderOf({ ...subscription, ...change });
   // A new address or frequency keeps the agreed price, even if the catalogue's has moved since.
-  const { priceGbp } =
-    change.markerCodes || change.collection ? quoteFor({ markerCodes, collection }) : subscription;
-  return { ...subscription, markerCodes, collection, frequencyMonths, address, priceGbp };
+  const { priceGbp } = isSamePackage(order, subscription) ? subscription : quoteFor(order);
+  return { ...subscription, ...order, priceGbp };
 }
 
 function delayed(subscription: Subscription, weeks: number): Subscription {
@@ -123,4 +129,9 @@ export function afterAction(
       // Nothing changes until the gateway answers.
       return subscription;
   }
+}
+
+export function refundOnCancel({ id }: Subscription, kits: Kit[]): Pence {
+  const unsent = kits.filter((kit) => kit.subscriptionId === id && kit.status === 'ordered');
+  return unsent.reduce((sum, kit) => sum + toPence(kit.priceGbp), 0);
 }

@@ -3,6 +3,7 @@ import { addressSchema } from '../address';
 import { line } from '../fields';
 import { markerCodesSchema } from '../markers/codes';
 import { pricePence } from '../markers/price';
+import { measuredCodes } from '../markers/selection';
 import { toPounds } from '../money';
 
 export const FREQUENCIES = [1, 2, 3, 6, 12] as const;
@@ -32,6 +33,11 @@ export interface Quote {
 
 export function quoteFor({ markerCodes, collection }: TestPackage): Quote {
   return { priceGbp: toPounds(pricePence(markerCodes, collection)) };
+}
+
+export function isSamePackage(one: TestPackage, other: TestPackage): boolean {
+  const [these, those] = [one, other].map(({ markerCodes }) => measuredCodes(markerCodes).join());
+  return these === those && one.collection === other.collection;
 }
 
 /** The order alone, from a subscription or anything else that holds one. */

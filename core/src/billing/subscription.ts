@@ -31,3 +31,8 @@ export interface PlacedOrder {
   subscription: Subscription;
   kit: Kit;
 }
+
+/** A customer has one live subscription at most. */
+export function isLive(subscription: Subscription | null | undefined): boolean {
+  return Boolean(subscription) && subscription?.status !== 'cancelled';
+}

@@ -2,7 +2,7 @@ import { lastRetry } from '@rowan/core/billing/schedule';
 import type { Subscription } from '@rowan/core/billing/subscription';
 import { howOften } from '@rowan/core/billing/wording';
 import type { CalendarDate } from '@rowan/core/calendar';
-import { formatPounds, toPounds } from '@rowan/core/money';
+import { formatPence, formatPounds } from '@rowan/core/money';
 import type { Message } from '@rowan/core/notifications/notification';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -13,7 +13,7 @@ const ABOUT_PAYMENT = { kind: 'payment', route: '/subscription/payments' } as co
 
 const day = (date: CalendarDate): string => format(parseISO(date), 'd MMMM yyyy');
 const price = (subscription: Subscription): string => formatPounds(subscription.priceGbp);
-const amount = (payment: PaymentRow): string => formatPounds(toPounds(payment.amountPence));
+const amount = (payment: PaymentRow): string => formatPence(payment.amountPence);
 
 const nextPayment = (subscription: Subscription): string =>
   `Your next payment is ${price(subscription)} on ${day(subscription.nextDispatch)}.`;

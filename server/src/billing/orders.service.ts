@@ -1,16 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import {
+  isSamePackage,
   type Order,
-  orderOf,
   type PaidOrder,
   type Quote,
   quoteFor,
   type TestPackage,
 } from '@rowan/core/billing/order';
-import type { PlacedOrder } from '@rowan/core/billing/subscription';
+import { isLive, type PlacedOrder } from '@rowan/core/billing/subscription';
 import { pricePence } from '@rowan/core/markers/price';
-import { measuredCodes } from '@rowan/core/markers/selection';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { users } from '../account/account.tables';
 import { Database, type Transaction } from '../database/database';
@@ -27,10 +26,10 @@ import { type PaymentRow, payments } from './payments.tables';
 import { RefundsService } from './refunds.service';
 import { type Payer, SubscriptionRecords } from './subscription-records.service';
 
-const comparable = (order: Order): Order => ({
-  ...orderOf(order),
-  markerCodes: measuredCodes(order.markerCodes),
-});
+const isSameOrder = (one: Order, other: Order): boolean =>
+  isSamePackage(one, other) &&
+  one.frequencyMonths === other.frequencyMonths &&
+  isDeepStrictEqual(one.address, other.address);
 
 const paymentUsed = (): ApiError =>
   conflict('payment_used', 'That payment belongs to a different order.');
@@ -88,9 +87,7 @@ export class OrdersService {
       (await this.ledger.find(this.db, eq(payments.paymentRef, paymentRef)));
 
     const isOwnCheckout = payment?.userId === userId && payment.dispatchDate === null;
-    if (!isOwnCheckout) throw paymentUsed();
-    const paidFor = this.ledger.orderOf(payment);
-    if (!isDeepStrictEqual(comparable(paidFor), comparable(order))) throw paymentUsed();
+    if (!isOwnCheckout || !isSameOrder(this.ledger.orderOf(payment), order)) throw paymentUsed();
     return payment;
   }
 
@@ -126,7 +123,7 @@ export class OrdersService {
     if (taken.amountPence !== amountPence) return 'The amount paid didn’t match the price.';
     if (!(await this.profiles.find(userId, tx))) return 'We need your health profile first.';
     const latest = await this.subscriptions.latest(tx, userId);
-    return latest && latest.status !== 'cancelled' ? 'You already have a subscription.' : null;
+    return isLive(latest) ? 'You already have a subscription.' : null;
   }
 
   private async fulfil(tx: Transaction, payment: PaymentRow, order: PaidOrder): Promise<void> {

@@ -1,0 +1,18 @@
+import type { Frequency, TestPackage } from '@rowan/core/billing/order';
+
+export const FREQUENCY_NAMES: Record<Frequency, string> = {
+  1: 'Every month',
+  2: 'Every 2 months',
+  3: 'Every 3 months',
+  6: 'Every 6 months',
+  12: 'Every year',
+};
+
+export const COLLECTION_NAMES: Record<TestPackage['collection'], string> = {
+  home: 'Finger-prick at home',
+  clinic: 'Nurse at a clinic',
+};
+
+/** "1 tube", "2 tubes" */
+export const countOf = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,36 @@
+import type { Subscription } from '@rowan/core/billing/subscription';
+import { howOften } from '@rowan/core/billing/wording';
+import { reportedCodes } from '@rowan/core/markers/selection';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatAddress } from '@/components/address/formatAddress';
+import { COLLECTION_NAMES } from '@/components/builder/wording';
+import { listMarkers } from '@/components/kits/wording';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+
+export function PackageDetails({ subscription }: { subscription: Subscription }): ReactNode {
+  const { markerCodes, frequencyMonths, collection, address } = subscription;
+  return (
+    <ListGroup title="Your test">
+      <ListRow
+        icon="flask-outline"
+        title="Markers"
+        description={listMarkers(reportedCodes(markerCodes))}
+        onPress={() => router.push('/subscription/change')}
+      />
+      <ListRow
+        icon="repeat-outline"
+        title="How and when"
+        description={`${COLLECTION_NAMES[collection]}, ${howOften(frequencyMonths)}`}
+        onPress={() => router.push('/subscription/change?step=2')}
+      />
+      <ListRow
+        icon="location-outline"
+        title="Delivery address"
+        description={formatAddress(address)}
+        onPress={() => router.push('/subscription/address')}
+      />
+    </ListGroup>
+  );
+}
