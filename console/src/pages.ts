@@ -3,6 +3,7 @@ import type { Icon } from '@tabler/icons-react';
 import type { ComponentType } from 'react';
 import { KIT_PAGES } from './kits/pages';
 import { CLINIC_PAGES } from './clinics/pages';
+import { LAB_PAGES } from './labs/pages';
 import { REVIEW_PAGES } from './reviews/pages';
 import { STAFF_PAGES } from './staff/pages';
 
@@ -20,6 +21,7 @@ export const PAGES: ConsolePage[] = [
   ...REVIEW_PAGES,
 
   // Operations: labs
+  ...LAB_PAGES,
 
   // Operations: kits
   ...KIT_PAGES,

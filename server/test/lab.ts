@@ -25,6 +25,7 @@ export async function newLab(world: World) {
   const client = new Client(world.url, key);
   return {
     id,
+    name,
     client,
     send: async (message: Message) => (await sendTo(client, '/lab/results', message)).body,
     check: async (message: Message): Promise<CheckedMessage> =>

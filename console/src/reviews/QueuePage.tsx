@@ -5,6 +5,7 @@ import { IconArrowRight, IconChecks } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useGet } from '../api/queries';
+import { UrgentValuesNotice } from '../labs/UrgentValuesNotice';
 import { DataTable } from '../ui/DataTable';
 import { EmptyState } from '../ui/EmptyState';
 import { formatDayAndTime } from '../ui/format';
@@ -77,6 +78,7 @@ export function QueuePage(): ReactNode {
         )
       }
     >
+      <UrgentValuesNotice />
       <Loaded
         query={queue}
         empty={

@@ -3,6 +3,7 @@ import { formatKitId } from '@rowan/core/kits/kit-id';
 import { withFlags } from '@rowan/core/reviews/open-flags';
 import type { Review } from '@rowan/core/reviews/review';
 import { type ReactNode, useState } from 'react';
+import { LabNotesPanel } from '../labs/LabNotesPanel';
 import { LeaveGuard } from '../ui/LeaveGuard';
 import { Page } from '../ui/Page';
 import { AdvicePanel } from './AdvicePanel';
@@ -70,6 +71,7 @@ export function ReviewDesk({ review, claim }: { review: Review; claim: Claim }):
           {(review.needsContact || review.contacts.length > 0) && (
             <ContactPanel review={review} claim={claim} />
           )}
+          <LabNotesPanel {...review.lab} />
           <ResultsTable review={review} claim={claim} />
           <SamplePanel review={review} />
           <AdvicePanel review={review} fields={form.fields} />

@@ -52,6 +52,7 @@ describe('an acknowledgement', () => {
     ['what is not HL7', 'Hello'],
     ['an empty body', ''],
     ['a message that is not a result', hl7().replace('ORU^R01', 'ADT^A01')],
+    ['a segment of 3,000 fields', hl7('OBX'.padEnd(3000, '|'))],
     ['more than 500 messages', `${hl7()}\r`.repeat(501)],
   ])('refuses %s', async (_, body) => {
     const reply = await sendTo(await world.as('lab'), '/lab/results', body);

@@ -14,13 +14,13 @@ export class PartnersController {
   constructor(private readonly partners: PartnersService) {}
 
   @Get()
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   list(): Promise<Partner[]> {
     return this.partners.list();
   }
 
   @Post()
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   add(
     @Who() member: Caller,
     @Body({ schema: newPartnerSchema }) partner: NewPartner,
@@ -29,13 +29,13 @@ export class PartnersController {
   }
 
   @Post(':id/key')
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   replaceKey(@Who() member: Caller, @IdParam() id: string): Promise<PartnerWithKey> {
     return this.partners.replaceKey(member, id);
   }
 
   @Delete(':id/key')
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   disableKey(@Who() member: Caller, @IdParam() id: string): Promise<Partner> {
     return this.partners.disableKey(member, id);
   }

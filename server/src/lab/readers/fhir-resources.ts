@@ -81,7 +81,9 @@ export const RESOURCE_SCHEMAS = {
 
 /** How any resource holds others. */
 export const containerSchema = z.object({
-  resourceType: z.string('Give each FHIR resource its resourceType.'),
+  resourceType: z
+    .string('Give a resourceType, spelt as FHIR spells it.')
+    .regex(/^[A-Z][a-z][A-Za-z]+$/),
   id: text,
   contained: list(z.unknown()),
   entry: list(z.object({ fullUrl: text, resource: z.unknown().optional() })),

@@ -111,6 +111,14 @@ test.each([
   expect(readFhir(body).damage).toEqual([expect.stringContaining(words)]);
 });
 
+test('a misspelt resourceType is refused rather than passed over', () => {
+  const body = {
+    ...report('KIT'),
+    contained: [{ ...observation('a'), resourceType: 'observation' }],
+  };
+  expect(() => readFhir(body)).toThrow('contained.0.resourceType');
+});
+
 test('a wrongly typed element is refused by its path', () => {
   const body = {
     resourceType: 'Bundle',

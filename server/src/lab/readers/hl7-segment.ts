@@ -1,6 +1,7 @@
-import { type HL7Node, Message, Segment } from 'node-hl7-client';
+import { escapeForRegExp, type HL7Node, Message, Segment } from 'node-hl7-client';
 import { invalidField } from '../../http/api-error';
 
+const MOST_PARTS = 2000;
 const EXPLICIT_NULL = '""';
 const LINE_BREAK = /\\\.(br|sp\d*)\\/g;
 const HEADER = /^MSH([!-/:-@[-`{-~]{5})/;
@@ -62,12 +63,19 @@ export class Hl7Segment {
  * The parser is handed one line at a time. Given a whole message, it takes "MSH|" anywhere in the
  * text, as in a lab called LMSH, for the start of another.
  */
-export function toSegments(header: string, lines: string[]): [Hl7Segment, ...Hl7Segment[]] {
+export function segmentParser(header: string): (line: string) => Hl7Segment {
   const [start, delimiters = ''] = HEADER.exec(header) ?? [];
   if (new Set(delimiters).size < 5) {
     throw invalidField('body', 'An HL7 message starts with MSH and five different delimiters.');
   }
   const encoding = new Message({ text: start });
-  const toSegment = (line: string): Hl7Segment => new Hl7Segment(encoding, line);
-  return [toSegment(header), ...lines.map(toSegment)];
+  const delimiter = new RegExp(
+    `[${escapeForRegExp(delimiters.slice(0, 3) + delimiters.slice(4))}]`,
+  );
+  return (line) => {
+    if (line.split(delimiter, MOST_PARTS + 1).length > MOST_PARTS) {
+      throw invalidField('body', `A segment has more than ${MOST_PARTS} fields and components.`);
+    }
+    return new Hl7Segment(encoding, line);
+  };
 }

@@ -1,14 +1,16 @@
 import { invalidField } from '../../http/api-error';
-import { type Hl7Segment, toSegments } from './hl7-segment';
+import { type Hl7Segment, segmentParser } from './hl7-segment';
 import { MOST_MESSAGES } from './message';
 
 export interface Hl7Text {
   header: Hl7Segment;
-  segments: Hl7Segment[];
+  /** Left as text until each is needed, because a parsed segment takes far more memory. */
+  lines: string[];
+  parse(line: string): Hl7Segment;
   original: string;
 }
 
-const MOST_SEGMENTS = 40_000;
+const MOST_SEGMENTS = 25_000;
 // eslint-disable-next-line no-control-regex -- MLLP frames a message with these two characters.
 const LINE_END = /[\r\n\x0b\x1c]+/;
 const BATCH_ENVELOPE = /^(FHS|BHS|BTS|FTS)(\W|$)/;
@@ -28,9 +30,15 @@ function decode(bytes: Buffer, charset: string): string {
   }
 }
 
+function toText(original: string): Hl7Text {
+  const [firstLine = '', ...lines] = original.split('\r');
+  const parse = segmentParser(firstLine);
+  return { header: parse(firstLine), lines, parse, original };
+}
+
 /** MSH-18 is itself ASCII, so it can be read before the character set is known. */
 function declaredCharset(bytes: Buffer): string {
-  const [header] = toSegments(linesOf(bytes, 'utf-8')[0] ?? '', []);
+  const { header } = toText(linesOf(bytes, 'utf-8')[0] ?? '');
   const part = header.first(18)?.match(/8859\D(\d+)/)?.[1];
   const hasByteOrderMark = bytes.toString('utf8', 0, 3) === '\uFEFF';
   return part && !hasByteOrderMark ? `iso-8859-${part}` : 'utf-8';
@@ -46,9 +54,5 @@ export function splitHl7(bytes: Buffer, charset = declaredCharset(bytes)): Hl7Te
       `Send no more than ${MOST_MESSAGES} messages or ${MOST_SEGMENTS} segments at a time.`,
     );
   }
-  return messages.map((original) => {
-    const [firstLine = '', ...otherLines] = original.split('\r');
-    const [header, ...segments] = toSegments(firstLine, otherLines);
-    return { header, segments, original };
-  });
+  return messages.map(toText);
 }

@@ -1,9 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { type Instant, LONDON } from '@rowan/core/calendar';
+import { invalidField } from '../../http/api-error';
 import { codesOf, readObservation } from './hl7-observation';
 import type { Hl7Segment } from './hl7-segment';
 import type { Hl7Text } from './hl7-text';
-import { invalidField } from '../../http/api-error';
 import { joinNotes, type LabMessage, type LabOrder, present } from './message';
 
 /** Segments that a result message may carry and that say nothing about a result. */
@@ -95,14 +95,14 @@ class Orders {
   }
 }
 
-export function readHl7({ header, segments, original }: Hl7Text): LabMessage {
+export function readHl7({ header, lines, parse, original }: Hl7Text): LabMessage {
   if (header.first(9)?.trim().toUpperCase() !== 'ORU') {
     throw invalidField('MSH-9', 'Only result messages (ORU) can be sent here. Check MSH-9.');
   }
   const orders = new Orders(toInstant(header.first(7)));
   const damage: string[] = [];
-  for (const [index, segment] of segments.entries()) {
-    if (!orders.take(segment)) damage.push(`Line ${index + 2} is not a segment of a result.`);
+  for (const [index, line] of lines.entries()) {
+    if (!orders.take(parse(line))) damage.push(`Line ${index + 2} is not a segment of a result.`);
   }
   const messageId = header.text(10)?.trim() ?? null;
   return { format: 'hl7v2', messageId, orders: orders.all, damage, original };

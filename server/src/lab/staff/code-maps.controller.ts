@@ -14,13 +14,13 @@ export class CodeMapsController {
   constructor(private readonly codeMaps: CodeMapsService) {}
 
   @Get()
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   list(@IdParam() labId: string): Promise<CodeMapping[]> {
     return this.codeMaps.list(labId);
   }
 
   @Put()
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   @HttpCode(204)
   map(
     @Who() member: Caller,
@@ -31,7 +31,7 @@ export class CodeMapsController {
   }
 
   @Delete()
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   @HttpCode(204)
   remove(
     @Who() member: Caller,

@@ -15,7 +15,7 @@ export class HeldMessagesController {
   constructor(private readonly messages: HeldMessagesService) {}
 
   @Get()
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   list(
     @Query({ schema: labMessageFilterSchema }) filter: LabMessageFilter,
   ): Promise<LabMessageEntry[]> {
@@ -23,21 +23,21 @@ export class HeldMessagesController {
   }
 
   @Post('rerun')
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   @HttpCode(200)
   rerunHeld(@Who() member: Caller): Promise<LabMessageEntry[]> {
     return this.messages.rerunHeld(member);
   }
 
   @Post(':id/rerun')
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   @HttpCode(200)
   rerun(@Who() member: Caller, @IdParam() id: string): Promise<LabMessageEntry> {
     return this.messages.rerun(member, id);
   }
 
   @Post(':id/dismiss')
-  @Allow(['operations', 'admin'])
+  @Allow('operations')
   @HttpCode(200)
   dismiss(
     @Who() member: Caller,

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { LabMessageEntry, UrgentLabValues } from '@rowan/core/lab/held-messages';
+import type { CauseKind } from '@rowan/core/lab/intake';
 import { asc, eq } from 'drizzle-orm';
 import type { Caller } from '../../access/allow';
 import { AuditService } from '../../audit/audit.service';
@@ -9,6 +10,8 @@ import { conflict } from '../../http/api-error';
 import { ProfileService } from '../../profile/profile.service';
 import { type LabMessageRow, labMessages } from '../lab.tables';
 import { aboutWhom, StoredMessagesService } from './stored-messages.service';
+
+const DOUBTS_WHOSE: CauseKind[] = ['several_kits', 'several_patients'];
 
 /** Same-day values that are not in the review queue: held, preliminary, early or not ordered. */
 @Injectable()
@@ -29,10 +32,12 @@ export class UrgentValuesService {
   open(gp: Caller, id: string): Promise<UrgentLabValues> {
     return this.db.transaction(async (tx) => {
       const row = await this.lockUnanswered(tx, id);
-      const profile = row.userId ? await this.profiles.get(row.userId, tx) : null;
+      const entry = await this.stored.entry(tx, id);
+      const isInDoubt = entry.causes.some(({ kind }) => DOUBTS_WHOSE.includes(kind));
+      const profile = row.userId && !isInDoubt ? await this.profiles.get(row.userId, tx) : null;
       await this.audit.record(tx, gp, 'lab_values_viewed', aboutWhom(row));
       return {
-        ...(await this.stored.entry(tx, id)),
+        ...entry,
         customer: profile && { name: profile.name, phone: profile.phone },
         values: this.vault.open(labMessages.sealedSummary, id, row.sealedSummary).sameDay,
       };

@@ -45,6 +45,12 @@ test('a same-day value for an unknown kit reaches the GP with its own order numb
   expect(await urgentFrom(lab)).toMatchObject([{ orderId: 'URGENT' }]);
 });
 
+test('no customer is named beside a value that may be someone else’s', async () => {
+  const other = await kitAtLab(world);
+  const { path } = await sent(vitaminD(420), `SPM|1|${other.kit.id}`);
+  expect(await gp.get(path)).toMatchObject({ customer: null });
+});
+
 test('a same-day value that goes straight to review is not listed twice', async () => {
   const { lab } = await sent(vitaminD(420), cholesterol(4));
   expect(await urgentFrom(lab)).toEqual([]);
