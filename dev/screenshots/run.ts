@@ -1,9 +1,9 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { LONDON } from '@rowan/core/calendar';
-import { execa } from 'execa';
 import type { Browser, Page, ViewportSize } from 'playwright-core';
 import { launchBrowser } from '../browser';
+import { buildConsole } from '../console/build';
 import { startThrowawayServer } from '../server/throwaway-server';
 import { photograph } from './camera';
 import { type Photo, writeContactSheets } from './contact-sheet';
@@ -13,7 +13,6 @@ import { setStage } from './stage';
 import { exportPhone } from './web-export';
 
 const OUT = join(import.meta.dirname, 'out');
-const CONSOLE = join(import.meta.dirname, '../../console');
 const PHONE_ASPECT = 932 / 430;
 
 const options = readOptions();
@@ -25,7 +24,7 @@ const DEVICES = {
     sizes: options.widths.map((width) => ({ width, height: Math.round(width * PHONE_ASPECT) })),
   },
   desktop: {
-    build: () => execa({ cwd: CONSOLE })`npm run build`,
+    build: buildConsole,
     deviceScaleFactor: 1,
     sizes: [{ width: 1360, height: 850 }],
   },

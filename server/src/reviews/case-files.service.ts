@@ -27,7 +27,7 @@ import {
 // Two years of monthly tests, which is further back than any rule reads.
 const EARLIER_TESTS_READ = 24;
 
-export type Evidence = AdviceInput & { profile: Profile; sampledAt: Date };
+type Evidence = AdviceInput & { profile: Profile; sampledAt: Date };
 
 /** All that is known about a result that is waiting for a GP. */
 export interface CaseFile {

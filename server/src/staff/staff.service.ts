@@ -15,7 +15,7 @@ import { staff, type StaffRow, staffSessions, staffSignIns } from './staff.table
 
 const IS_ACTIVE_ADMIN = and(eq(staff.role, 'admin'), isNull(staff.disabledAt));
 
-export function toStaffMember(row: StaffRow): StaffMember {
+function toStaffMember(row: StaffRow): StaffMember {
   const { id, email, name, role } = row;
   const hasAuthenticator = row.sealedAuthenticatorKey !== null;
   return { id, email, name, role, disabled: row.disabledAt !== null, hasAuthenticator };
