@@ -21,6 +21,9 @@ export const AUDIT_ACTIONS = {
   clinic_added: 'Added a clinic',
   clinic_changed: 'Changed a clinic',
 
+  content_published: 'Published content',
+  content_withdrawn: 'Withdrew content',
+
   staff_added: 'Added a member of staff',
   staff_changed: 'Changed a member of staff',
   authenticator_reset: 'Reset an authenticator',

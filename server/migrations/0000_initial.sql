@@ -75,6 +75,21 @@ CREATE TABLE "clinics" (
 	"is_open" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "content_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"status" text NOT NULL,
+	"draft" json NOT NULL,
+	"publication" json,
+	"published_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_content" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sealed_items" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "kits" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -129,6 +144,21 @@ CREATE TABLE "lab_messages" (
 	"sealed_gp_note" "bytea",
 	"received_at" timestamp (3) with time zone NOT NULL,
 	"dismissed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"url" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"content_type" text NOT NULL,
+	"size" integer NOT NULL,
+	"seconds" integer
+);
+--> statement-breakpoint
+CREATE TABLE "media_chunks" (
+	"url" text NOT NULL,
+	"first_byte" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "media_chunks_url_first_byte_pk" PRIMARY KEY("url","first_byte")
 );
 --> statement-breakpoint
 CREATE TABLE "notification_preferences" (
@@ -303,6 +333,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_kit_id_kits_id_fk" FOREIGN KEY (
 ALTER TABLE "clinic_bookings" ADD CONSTRAINT "clinic_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_bookings" ADD CONSTRAINT "clinic_bookings_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clinic_bookings" ADD CONSTRAINT "clinic_bookings_clinic_id_clinics_id_fk" FOREIGN KEY ("clinic_id") REFERENCES "public"."clinics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_content" ADD CONSTRAINT "saved_content_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_subscription_id_subscriptions_id_fk" FOREIGN KEY ("subscription_id") REFERENCES "public"."subscriptions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kits" ADD CONSTRAINT "kits_replaces_kit_id_kits_id_fk" FOREIGN KEY ("replaces_kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +343,7 @@ ALTER TABLE "lab_codes" ADD CONSTRAINT "lab_codes_lab_id_partners_id_fk" FOREIGN
 ALTER TABLE "lab_messages" ADD CONSTRAINT "lab_messages_lab_id_partners_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lab_messages" ADD CONSTRAINT "lab_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lab_messages" ADD CONSTRAINT "lab_messages_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_chunks" ADD CONSTRAINT "media_chunks_url_media_url_fk" FOREIGN KEY ("url") REFERENCES "public"."media"("url") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccessService } from './access/access.service';
 import { BillingModule } from './billing/billing.module';
 import { ClinicsModule } from './clinics/clinics.module';
+import { ContentModule } from './content/content.module';
 import { HealthController } from './health/health.controller';
 import { KitRoutesModule } from './kits/kit-routes.module';
 import { LabModule } from './lab/lab.module';
@@ -25,6 +26,7 @@ import { SyncModule } from './sync/sync.module';
     ReviewsModule,
     ResultsModule,
     StaffModule,
+    ContentModule,
     SyncModule,
     NotificationsModule,
     ClinicsModule,

@@ -178,6 +178,11 @@ const CITABLE = {
     url: 'https://www.nhs.uk/tests-and-treatments/blood-tests/',
     seen: 'not seen',
   },
+  'NHS-SLEEP': {
+    title: 'NHS: insomnia',
+    url: 'https://www.nhs.uk/conditions/insomnia/',
+    seen: 'not seen',
+  },
   'NHS-111': { title: 'NHS 111: urgent help', url: 'https://111.nhs.uk/', seen: 'not seen' },
 } satisfies Record<string, Omit<SourceRecord, 'fault'>>;
 

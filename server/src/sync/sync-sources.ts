@@ -1,5 +1,5 @@
 import type { SyncArea } from '@rowan/core/sync';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import * as tables from '../database/schema';
 
@@ -23,7 +23,12 @@ export const SYNC_SOURCES: Record<SyncArea, SQL[]> = {
 
   plans: [],
 
-  content: [rowsOwnedBy(tables.profiles.userId), rowsOwnedBy(tables.resultSets.userId)],
+  content: [
+    rowsOwnedBy(tables.profiles.userId),
+    rowsOwnedBy(tables.resultSets.userId),
+    rowsOwnedBy(tables.savedContent.userId),
+    sql`${tables.contentItems} where ${isNotNull(tables.contentItems.publication)}`,
+  ],
 
   inbox: [
     rowsOwnedBy(tables.notifications.userId),
