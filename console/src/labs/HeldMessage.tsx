@@ -9,6 +9,13 @@ import { DismissModal } from './DismissModal';
 import { MessageCard } from './MessageCard';
 import { MESSAGES, reportRerun } from './messages';
 
+function nextStepFor({ status, causes }: LabMessageEntry): string | undefined {
+  if (status === 'waiting') return 'This clears by itself when the lab sends the rest.';
+  if (status === 'held' && causes.some(({ labCode }) => !labCode)) {
+    return 'Ask the lab to put this right and send it again, then dismiss this copy.';
+  }
+}
+
 export function HeldMessage({ message }: { message: LabMessageEntry }): ReactNode {
   const [codeToMap, setCodeToMap] = useState<string | null>(null);
   const [isDismissing, dismissing] = useDisclosure();
@@ -21,6 +28,7 @@ export function HeldMessage({ message }: { message: LabMessageEntry }): ReactNod
     <>
       <MessageCard
         message={message}
+        nextStep={nextStepFor(message)}
         actions={
           <>
             {message.status !== 'dismissed' && (
@@ -28,7 +36,7 @@ export function HeldMessage({ message }: { message: LabMessageEntry }): ReactNod
                 Dismiss
               </Button>
             )}
-            {message.status !== 'waiting' && (
+            {message.status !== 'waiting' && message.kitId && (
               <Button
                 variant="light"
                 size="xs"

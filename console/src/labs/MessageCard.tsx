@@ -19,9 +19,10 @@ interface Props {
   message: LabMessageEntry;
   actions: ReactNode;
   remedyFor?(cause: Cause): ReactNode;
+  nextStep?: string;
 }
 
-export function MessageCard({ message, actions, remedyFor }: Props): ReactNode {
+export function MessageCard({ message, actions, remedyFor, nextStep }: Props): ReactNode {
   const { kitId, lab, messageId, orderId, receivedAt, dismissal, causes } = message;
   const title = kitId ? `Kit ${formatKitId(kitId)}` : 'Unknown kit';
   const { label, tone } = STATUSES[message.status];
@@ -54,6 +55,11 @@ export function MessageCard({ message, actions, remedyFor }: Props): ReactNode {
             {remedyFor?.(cause)}
           </Group>
         ))}
+        {nextStep && (
+          <Text size="sm" c="dimmed">
+            {nextStep}
+          </Text>
+        )}
       </Stack>
     </Paper>
   );

@@ -38,7 +38,7 @@ export function useClaim(resultSetId: string): [Review | undefined, Claim] {
     decideFlag: (markerCode, flag) => setFlags({ ...flags, [markerCode]: flag }),
     renew,
     renewAfter({ code }) {
-      if (code === 'review_changed' || code === 'not_claimed') renew();
+      if (['review_changed', 'lab_notes_changed', 'not_claimed'].includes(code)) renew();
     },
   };
   return [review, claim];

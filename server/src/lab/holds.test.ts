@@ -74,6 +74,19 @@ test('the GP is told of a held message about the kit under review', async () => 
   expect((await review())?.lab.heldCauses).toEqual([expect.stringContaining('comma')]);
 });
 
+test('a correction that is held mid-review stops the release until the GP looks again', async () => {
+  const { kit, lab, review } = await kitAtLab(world);
+  await lab.send(hl7(obr(kit.id), vitaminD(60)));
+  const { resultSetId, revision } = (await review())!;
+  await lab.send(hl7(obr(kit.id), vitaminD('6,5', 'C')));
+  const gp = await world.as('gp');
+  const reply = await gp.send('POST', `/staff/reviews/${resultSetId}/release`, {
+    revision,
+    gpComment: 'Reviewed.',
+  });
+  expect(reply.body.code).toBe('lab_notes_changed');
+});
+
 describe('with several people in one request', () => {
   const twoKits = () => Promise.all([kitAtLab(world), kitAtLab(world)]);
 

@@ -78,15 +78,27 @@ describe('a value', () => {
 
 test.each([
   ['a note on a value', 'NTE|1||Slightly haemolysed', /Vitamin D.*: Slightly haemolysed/],
-  ['a marker that was not ordered', cholesterol(6.1), /\(not ordered\): 6.1 mmol\/L/],
-  ['a value that a correction outranks', vitaminD(20, 'C'), /later answer stands\): 60/],
-  ['the lab’s own calculation', obx('egfr', '>90', 'MLMIN'), /own calculation\): >90 MLMIN/],
+  ['a marker that was not ordered', cholesterol(6.1), /not ordered: 6.1 mmol\/L/],
+  ['a value that a correction outranks', vitaminD(20, 'C'), /later answer stands: 60/],
+  ['the lab’s own calculation', obx('egfr', '>90', 'MLMIN'), /own calculation: >90 MLMIN/],
   ['a comment with a code of its own', obx('COM^Comment', 'Run twice', '', 'F', 'TX'), /Run twice/],
   ['a comment under the marker’s code', obx('vitamin_d', 'Run twice', '', 'F', 'FT'), /Run twice/],
 ])('the GP is shown %s', async (_, extra, note) => {
   const { kit, lab, review } = await kitAtLab(world);
   await lab.send(hl7(obr(kit.id), vitaminD(60), extra));
   expect((await review())?.lab.notes).toEqual([expect.stringMatching(note)]);
+});
+
+test('an HL7 value reaches the customer with its sign once a GP releases it', async () => {
+  const { kit, lab, customer, release } = await kitAtLab(world, ['tsh']);
+  await lab.send(
+    hl7('PID|1||A', `ORC|RE|${kit.id}`, obr(''), obx('3016-3^TSH^LN', '<^0.01', 'mU/L', 'F', 'SN')),
+  );
+  await release();
+  const [{ id }] = await customer.get('/results');
+  expect(await customer.get(`/results/${id}`)).toMatchObject({
+    markers: [{ value: 0.01, comparator: '<', flag: 'low' }],
+  });
 });
 
 describe('a rejection', () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import type { Report } from '@rowan/core/results/result-set';
 import type { ReleaseInput } from '@rowan/core/reviews/decisions';
@@ -30,6 +31,9 @@ function approve(file: CaseFile, gp: Caller, input: ReleaseInput): Approved {
   const shown = checkClaim(file, gp, input.revision);
   const proposal = propose(file.evidence, input.flags);
   if (digestOf(proposal) !== shown.digest) throw reviewChanged();
+  if (!isDeepStrictEqual(file.lab, shown.lab)) {
+    throw conflict('lab_notes_changed', 'The lab has said more about this kit. Read it first.');
+  }
   if (needsContact(proposal, file.calls)) {
     throw conflict(
       'contact_needed',

@@ -44,7 +44,12 @@ export class ReviewsService {
       }
 
       const proposal = propose(file.evidence, flags);
-      const shown = { flags, digest: digestOf(proposal), sameDayValues: sameDayValues(proposal) };
+      const shown = {
+        flags,
+        digest: digestOf(proposal),
+        lab: file.lab,
+        sameDayValues: sameDayValues(proposal),
+      };
       const review = await tx
         .update(reviews)
         .set({

@@ -1,3 +1,4 @@
+import type { LabNotes } from '@rowan/core/lab/held-messages';
 import type { DraftMarkerResult } from '@rowan/core/results/marker-result';
 import type { Report } from '@rowan/core/results/result-set';
 import type { FlagDecisions } from '@rowan/core/reviews/decisions';
@@ -33,6 +34,7 @@ export const resultRevisions = pgTable(
 export interface Shown {
   flags: FlagDecisions;
   digest: string;
+  lab: LabNotes;
   sameDayValues: string[];
 }
 

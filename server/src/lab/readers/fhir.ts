@@ -47,7 +47,7 @@ class Orders {
     const holders = new Set([holder]);
     for (const each of holders) {
       for (const parent of this.parents.get(each) ?? []) holders.add(parent);
-      if (holders.size > MOST_HOLDERS) {
+      if (holders.size - 1 > MOST_HOLDERS) {
         throw invalidField(
           'body',
           `An observation is in more than ${MOST_HOLDERS} panels or reports.`,

@@ -12,7 +12,7 @@ import type { Verdict } from './judge';
 export type Donor = Pick<KitSample, 'sex' | 'age' | 'answers'>;
 
 function whyUnused({ markerCode, observation, use }: Finding): string {
-  if (use === 'result') return 'not used, as a later answer stands';
+  if (use === 'result') return 'unused as a later answer stands';
   if (isProse(observation)) return 'comment';
   return markerCode && isCalculated(markerCode) ? 'the lab’s own calculation' : 'not ordered';
 }
@@ -29,7 +29,7 @@ function noteOn(finding: Finding, answers: Answers): string | null {
   const caveat = standing === 'preliminary' || standing === 'withdrawn' ? `, ${standing}` : '';
   const reading = `${comparator ?? ''}${value ?? 'no value'}`;
   return joinNotes([
-    `${label} (${whyUnused(finding)}${caveat}):`,
+    `${label}, ${whyUnused(finding)}${caveat}:`,
     reading,
     unit,
     rejectReason,

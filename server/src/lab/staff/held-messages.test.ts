@@ -66,7 +66,7 @@ describe('running a message again', () => {
     await lab.send(hl7(obr(kit.id), vitaminD(60), obx('K^Potassium', 6.9, 'mmol/L')));
     await lab.map('K', null);
     await operations.post('/staff/lab-messages/rerun');
-    expect((await review())?.lab.notes).toEqual(['Potassium (not ordered): 6.9 mmol/L']);
+    expect((await review())?.lab.notes).toEqual(['Potassium, not ordered: 6.9 mmol/L']);
   });
 });
 
