@@ -3,6 +3,7 @@
 import './checkout';
 import './inbox';
 import './kits';
+import './plans';
 import './profile';
 import './push';
 import './results';

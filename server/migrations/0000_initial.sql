@@ -205,6 +205,23 @@ CREATE TABLE "partners" (
 	CONSTRAINT "partners_keyHash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "plan_ticks" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "plan_ticks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "plans_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"source_result_set_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"sealed_details" "bytea" NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"reminded_on" date
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"sealed_details" "bytea" NOT NULL,
@@ -348,6 +365,9 @@ ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_ticks" ADD CONSTRAINT "plan_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_source_result_set_id_result_sets_id_fk" FOREIGN KEY ("source_result_set_id") REFERENCES "public"."result_sets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_sets" ADD CONSTRAINT "result_sets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_sets" ADD CONSTRAINT "result_sets_kit_id_kits_id_fk" FOREIGN KEY ("kit_id") REFERENCES "public"."kits"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -402,6 +422,10 @@ CREATE INDEX "lab_messages_needs_gp_index" ON "lab_messages" USING btree ("recei
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_push_held_until_index" ON "notifications" USING btree ("push_held_until") WHERE "notifications"."push_held_until" is not null;--> statement-breakpoint
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "plans_user_id_position_index" ON "plans" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "plans_source_result_set_id_index" ON "plans" USING btree ("source_result_set_id");--> statement-breakpoint
+CREATE INDEX "plans_remind_at_index" ON "plans" USING btree ("remind_at") WHERE "plans"."remind_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "plans_one_current" ON "plans" USING btree ("user_id") WHERE "plans"."status" <> 'ended';--> statement-breakpoint
 CREATE INDEX "result_sets_user_id_sampled_at_index" ON "result_sets" USING btree ("user_id","sampled_at");--> statement-breakpoint
 CREATE INDEX "released_guidance_user_id_index" ON "released_guidance" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "releases_user_id_index" ON "releases" USING btree ("user_id");--> statement-breakpoint

@@ -8,6 +8,7 @@ import { KitRoutesModule } from './kits/kit-routes.module';
 import { LabModule } from './lab/lab.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { PartnersModule } from './partners/partners.module';
+import { PlansModule } from './plans/plans.module';
 import { ProfileModule } from './profile/profile.module';
 import { ResultsModule } from './results/results.module';
 import { ReviewsModule } from './reviews/reviews.module';
@@ -25,6 +26,7 @@ import { SyncModule } from './sync/sync.module';
     PartnersModule,
     ReviewsModule,
     ResultsModule,
+    PlansModule,
     StaffModule,
     ContentModule,
     SyncModule,

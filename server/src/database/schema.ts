@@ -9,6 +9,7 @@ export * from '../lab/lab.tables';
 export * from '../media/media.tables';
 export * from '../notifications/notifications.tables';
 export * from '../partners/partners.tables';
+export * from '../plans/plans.tables';
 export * from '../profile/profile.tables';
 export * from '../results/results.tables';
 export * from '../reviews/reviews.tables';

@@ -3,14 +3,18 @@ import { londonDate } from '@rowan/core/calendar';
 import { isOldEnough, TOO_YOUNG } from '@rowan/core/profile/age';
 import { type Profile, profileDetailsSchema, type ProfileInput } from '@rowan/core/profile/profile';
 import { eq } from 'drizzle-orm';
-import { Database, type Executor, onlyRow } from '../database/database';
+import { Database, type Executor, onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { invalidField, notFound } from '../http/api-error';
 import { Clock } from '../platform/clock';
 import { profiles } from './profile.tables';
 
+type SaveListener = (tx: Transaction, userId: string) => Promise<void>;
+
 @Injectable()
 export class ProfileService {
+  private readonly saveListeners: SaveListener[] = [];
+
   constructor(
     private readonly db: Database,
     private readonly vault: Vault,
@@ -28,6 +32,11 @@ export class ProfileService {
     return profile;
   }
 
+  /** For areas that depend on the profile. The listener's work commits with the save. */
+  onSave(listener: SaveListener): void {
+    this.saveListeners.push(listener);
+  }
+
   async save(userId: string, input: ProfileInput): Promise<Profile> {
     const now = this.clock.now();
     if (!isOldEnough(input.dob, londonDate(now))) throw invalidField('dob', TOO_YOUNG);
@@ -37,13 +46,16 @@ export class ProfileService {
       userId,
       profileDetailsSchema.parse(input),
     );
-    const row = await this.db
-      .insert(profiles)
-      .values({ userId, sealedDetails, consentAt: now })
-      .onConflictDoUpdate({ target: profiles.userId, set: { sealedDetails } })
-      .returning()
-      .then(onlyRow);
-    return this.open(row);
+    return this.db.transaction(async (tx) => {
+      const row = await tx
+        .insert(profiles)
+        .values({ userId, sealedDetails, consentAt: now })
+        .onConflictDoUpdate({ target: profiles.userId, set: { sealedDetails } })
+        .returning()
+        .then(onlyRow);
+      for (const listener of this.saveListeners) await listener(tx, userId);
+      return this.open(row);
+    });
   }
 
   private open({ userId, sealedDetails, consentAt }: typeof profiles.$inferSelect): Profile {

@@ -14,6 +14,7 @@ import { Vault } from '../encryption/vault';
 import { conflict } from '../http/api-error';
 import { KitsService } from '../kits/kits.service';
 import { NotificationsService } from '../notifications/notifications.service';
+import { PlanSafetyService } from '../plans/plan-safety.service';
 import { Clock } from '../platform/clock';
 import { resultSets } from '../results/results.tables';
 import { staff } from '../staff/staff.tables';
@@ -58,6 +59,7 @@ export class ReleaseService {
     private readonly kits: KitsService,
     private readonly audit: AuditService,
     private readonly notifications: NotificationsService,
+    private readonly planSafety: PlanSafetyService,
   ) {}
 
   release(gp: Caller, resultSetId: string, input: ReleaseInput): Promise<Released> {
@@ -72,6 +74,7 @@ export class ReleaseService {
       await this.keepPlanGuidance(tx, file, approved);
       await tx.update(reviews).set(OUT_OF_QUEUE).where(eq(reviews.resultSetId, resultSetId));
       await this.kits.advance(tx, file.kit, 'gp', 'released', now);
+      await this.planSafety.recheck(tx, userId, approved.referral);
       const news = resultNews(file.released ? 'corrected' : 'ready', resultSetId);
       await this.notifications.notify(tx, userId, news);
       await this.audit.record(tx, gp, 'result_released', { userId });

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AuditModule } from '../audit/audit.module';
 import { KitsModule } from '../kits/kits.module';
 import { NotificationsModule } from '../notifications/notifications.module';
+import { PlansModule } from '../plans/plans.module';
 import { ProfileModule } from '../profile/profile.module';
 import { CaseFilesService } from './case-files.service';
 import { QueueService } from './queue.service';
@@ -11,7 +12,7 @@ import { ReviewsService } from './reviews.service';
 import { RevisionsService } from './revisions.service';
 
 @Module({
-  imports: [AuditModule, KitsModule, NotificationsModule, ProfileModule],
+  imports: [AuditModule, KitsModule, NotificationsModule, PlansModule, ProfileModule],
   controllers: [ReviewsController],
   providers: [CaseFilesService, QueueService, ReleaseService, ReviewsService, RevisionsService],
   exports: [RevisionsService],

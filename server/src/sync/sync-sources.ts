@@ -21,7 +21,7 @@ export const SYNC_SOURCES: Record<SyncArea, SQL[]> = {
 
   results: [rowsOwnedBy(tables.resultSets.userId)],
 
-  plans: [],
+  plans: [rowsOwnedBy(tables.plans.userId)],
 
   content: [
     rowsOwnedBy(tables.profiles.userId),

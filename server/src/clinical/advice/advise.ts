@@ -4,7 +4,13 @@ import type { MarkerResult } from '@rowan/core/results/marker-result';
 import { cite } from '../sources';
 import { PREGNANCY_CAUTION, proposeAction } from './actions';
 import { blockedBy } from './blocks';
-import { gatherFacts, type AdviceInput, type Facts, type HealthProfile } from './facts';
+import {
+  gatherFacts,
+  type AdviceInput,
+  type EarlierTest,
+  type Facts,
+  type HealthProfile,
+} from './facts';
 import { findingsFor, type Finding } from './findings';
 import { insightsFor } from './insights';
 import { RULES_VERSION } from './rulebook';
@@ -69,8 +75,7 @@ export function blockedActionsForProfile(
   profile: HealthProfile,
   now: Date,
   results: readonly MarkerResult[] = [],
+  earlier: readonly EarlierTest[] = [],
 ): string[] {
-  return blockedBy(
-    gatherFacts({ results, earlier: [], profile, answers: NO_ANSWERS, sampledAt: now }),
-  );
+  return blockedBy(gatherFacts({ results, earlier, profile, answers: NO_ANSWERS, sampledAt: now }));
 }

@@ -1,4 +1,5 @@
 import { getMarker } from '@rowan/core/markers/catalogue';
+import type { PlanOption } from '@rowan/core/plans/plan';
 import { GOALS, type Goal } from '@rowan/core/profile/goals';
 import type { ProposedAction } from '@rowan/core/results/guidance';
 import type { MarkerResult } from '@rowan/core/results/marker-result';
@@ -11,13 +12,6 @@ import { listOf, nameOf } from './wording';
 /** What a release must keep so that plans can be made from it later. */
 export type PlanBasis = Pick<Report, 'markers' | 'referral'> &
   Pick<Guidance, 'actions' | 'blockedActions' | 'actionCaution'>;
-
-export interface PlanOption {
-  goal: Goal;
-  /** Why this goal is suggested, or `null` if it is merely available. */
-  reason: string | null;
-  actions: ProposedAction[];
-}
 
 export const MOST_PLAN_ACTIONS = 6;
 
