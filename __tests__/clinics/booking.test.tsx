@@ -55,7 +55,7 @@ describe('booking a visit', () => {
 
     await press('Book a clinic visit');
     await fill('Town or postcode', ' m11ae');
-    await waitFor(() => expect(screen.getAllByText(/Sample Clinic$/)).toHaveLength(1));
+    await waitFor(() => expect(screen.getAllByText(/Sample Clinic$/).length).toBe(1));
     await press(/Manchester Sample Clinic/);
     await press('Sat 12 Jun', 'radio');
     await choose('8:30am');
@@ -81,7 +81,7 @@ describe('booking a visit', () => {
 
   test('offers days before the kit is expected only to someone who has it', async () => {
     await openTimes();
-    expect(screen.queryByRole('radio', { name: 'Thu 10 Jun' })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Thu 10 Jun' })).not.toBeOnTheScreen();
 
     await press('I already have my kit');
 
@@ -96,12 +96,18 @@ describe('booking a visit', () => {
     expect(await screen.findByText('A morning would be better')).toBeOnTheScreen();
   });
 
+  test('never asks for a fast without saying who should not', async () => {
+    await openTimes(['testosterone']);
+
+    expect(screen.getByText(/Only water for 8 hours/)).toHaveTextContent(/pregnant.*insulin/);
+  });
+
   test('says nothing of mornings when any time will do', async () => {
     await openTimes(['hba1c']);
 
     await choose('2:00pm');
 
-    expect(screen.queryByText(/Morning is best|A morning would be better/)).toBeNull();
+    expect(screen.queryByText(/Morning is best|A morning would be better/)).not.toBeOnTheScreen();
   });
 
   test('says so and drops the time when someone else has just taken it', async () => {
@@ -113,7 +119,9 @@ describe('booking a visit', () => {
     await press('Book visit');
 
     expect(await screen.findByText(/That time is no longer free/)).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByRole('radio', { name: '9:00am' })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: '9:00am' })).not.toBeOnTheScreen(),
+    );
   });
 
   test('offline says so, and keeps the time for when the signal returns', async () => {

@@ -6,11 +6,13 @@ import { newCustomer } from '@/dev/harness/customers';
 import { dispatchKit } from '@/dev/harness/kits';
 import { orderKit } from '@/dev/harness/orders';
 import { signOut } from '@/services/auth';
+import { useCheckout } from '@/stores/checkout';
 import {
   goOffline,
   goOnline,
   killApp,
   openApp,
+  openLink,
   relaunchApp,
   returnToApp,
   settle,
@@ -45,6 +47,17 @@ describe('permission', () => {
     await openAsNewCustomer();
 
     expect(system).toMatchObject({ permission: { canAskAgain: true }, hasToken: false });
+  });
+
+  test('is offered on the order confirmation, and a refusal ends the offer', async () => {
+    system.willAllow = false;
+    useCheckout.setState({ placed: await orderKit(await openAsNewCustomer()) });
+    await openLink('/order-confirmed');
+
+    await press('Turn on notifications');
+    await settle();
+
+    expect(screen.queryByText('Turn on notifications')).toBeNull();
   });
 
   test('once given registers the phone once, with a channel for each kind on Android', async () => {

@@ -5,6 +5,8 @@ import { Chips } from '@/components/ui/Chips';
 import { formatTime } from '@/utils/dates';
 
 const NOON = 12;
+// Three fit across the narrowest phone.
+const CHIP_WIDTH = 90;
 
 interface Props {
   slots: Instant[];
@@ -19,7 +21,11 @@ export function SlotChips({ slots, prefersMorning, ...choice }: Props): ReactNod
     if (prefersMorning) return isMorningSlot(slot) ? 'Best for your test' : 'Other times';
     return inLondon(slot).getHours() < NOON ? 'Morning' : 'Afternoon';
   }
-  const options = slots.map((slot) => ({ value: slot, label: formatTime(inLondon(slot)) }));
+  const options = slots.map((slot) => ({
+    value: slot,
+    label: formatTime(inLondon(slot)),
+    minWidth: CHIP_WIDTH,
+  }));
   return [...new Set(slots.map(groupOf))].map((group) => (
     <Chips
       key={group}

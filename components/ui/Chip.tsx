@@ -9,6 +9,8 @@ export interface ChipContent {
   label: string;
   icon?: IconName;
   disabled?: boolean;
+  /** Lines short labels up in columns. */
+  minWidth?: number;
 }
 
 interface Props extends ChipContent {
@@ -17,14 +19,18 @@ interface Props extends ChipContent {
   onPress: () => void;
 }
 
-export function Chip({ label, icon, checked, ...press }: Props): ReactNode {
+export function Chip({ label, icon, checked, minWidth, ...press }: Props): ReactNode {
   const styles = useStyles();
   const ink = checked ? 'onAccent' : 'text';
   return (
     <Tappable
       aria-label={label}
       aria-checked={checked}
-      style={[styles.chip, checked && styles.checked]}
+      style={[
+        styles.chip,
+        checked && styles.checked,
+        minWidth !== undefined && { minWidth, paddingHorizontal: SPACE.sm },
+      ]}
       {...press}
     >
       {icon && <Icon name={icon} size={16} color={ink} />}

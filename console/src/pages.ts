@@ -1,8 +1,8 @@
 import type { StaffRole } from '@rowan/core/roles';
 import type { Icon } from '@tabler/icons-react';
 import type { ComponentType } from 'react';
-import { KIT_PAGES } from './kits/pages';
 import { CLINIC_PAGES } from './clinics/pages';
+import { KIT_PAGES } from './kits/pages';
 import { LAB_PAGES } from './labs/pages';
 import { REVIEW_PAGES } from './reviews/pages';
 import { STAFF_PAGES } from './staff/pages';

@@ -17,7 +17,7 @@ export const addressSchema = z.object({
 });
 export type Address = z.infer<typeof addressSchema>;
 
-/** "1 Sample Street, London N1C 4AG" */
+/** "1 Sample Street, London, N1C 4AG" */
 export function formatAddress({ line1, line2, town, postcode }: Address): string {
-  return [line1, line2, `${town} ${postcode}`].filter(Boolean).join(', ');
+  return [line1, line2, town, postcode].filter(Boolean).join(', ');
 }

@@ -25,6 +25,13 @@ test('a search gives the open clinics that match, with their next free slots', a
   ]);
 });
 
+test('a search can start from a later day', async () => {
+  await addClinic(world, inTown('Bath', 'BA1 1AA'));
+  const customer = await newCustomer(world);
+  const [{ slots }] = await customer.get('/clinics?search=bath&from=2027-01-20');
+  expect(slots[0]).toBe('2027-01-20T08:00:00.000Z');
+});
+
 test.each([
   ['hours.monday.0.closes', { hours: everyDay({ opens: '17:00', closes: '09:00' }) }],
   ['hours.monday.0.opens', { hours: everyDay({ opens: '25:00', closes: '26:00' }) }],
