@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { CLINIC_PAGES } from './clinics/pages';
 import { KIT_PAGES } from './kits/pages';
 import { LAB_PAGES } from './labs/pages';
+import { CONTENT_PAGES } from './content/pages';
 import { REVIEW_PAGES } from './reviews/pages';
 import { STAFF_PAGES } from './staff/pages';
 
@@ -30,6 +31,7 @@ export const PAGES: ConsolePage[] = [
   ...CLINIC_PAGES,
 
   // Editor
+  ...CONTENT_PAGES,
 
   // Admin
   ...STAFF_PAGES,
