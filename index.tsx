@@ -5,6 +5,7 @@ import { createPhonePush } from '@/services/phonePush';
 import { createPhoneSharing } from '@/services/phoneSharing';
 import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
+import { offlineFiles } from '@/storage/offlineFiles';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, and build again.");
@@ -15,6 +16,7 @@ const services: Services = {
   apiUrl: apiUrl.replace(/\/$/, ''),
   fetch,
   clock: { now: () => new Date() },
+  offlineFiles,
   secureStore: keychain,
   fileSharing: createPhoneSharing(),
   push: createPhonePush(),

@@ -2,7 +2,7 @@ const SUPPORT = '<rootDir>/__tests__/support';
 const SOURCE_FILES = '\\.[jt]sx?$';
 
 // These ship as ES modules alone, which Jest cannot load untransformed.
-const ES_MODULES = 'uuid|marked';
+const ES_MODULES = 'uuid';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

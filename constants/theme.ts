@@ -52,6 +52,7 @@ export function inkColor({ colors, tones }: Theme, ink: Ink): string {
 /** Each weight is a family of its own, so never set `fontWeight`: Android would drop the font. */
 export const FONTS = {
   regular: 'Figtree_400Regular',
+  italic: 'Figtree_400Regular_Italic',
   semibold: 'Figtree_600SemiBold',
   bold: 'Figtree_700Bold',
 };

@@ -18,11 +18,21 @@ export interface FileSharing {
   share(file: SharedFile): Promise<void>;
 }
 
+/** The pictures and audio of saved content. */
+export interface OfflineFiles {
+  /** Finished files only. */
+  list(): { name: string; uri: string }[];
+  download(url: string, name: string): Promise<void>;
+  remove(name: string): void;
+  removeAll(): void;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services {
   apiUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   clock: { now(): Date };
+  offlineFiles: OfflineFiles;
   secureStore: SecureStore;
   push: PushService;
   fileSharing: FileSharing;

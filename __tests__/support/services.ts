@@ -1,4 +1,5 @@
 import { fakeBilling } from '@/dev/phone/fakeBilling';
+import { memoryFiles } from '@/dev/phone/memoryFiles';
 import { serverClock } from '@/dev/phone/serverClock';
 import { createPhonePush } from '@/services/phonePush';
 import type { Services, SharedFile } from '@/services/services';
@@ -20,6 +21,7 @@ export function createServices(): Services {
     fileSharing: { share: async (file) => void sharedFiles.push(file) },
     push: createPhonePush(),
     billing: fakeBilling,
+    offlineFiles: memoryFiles(phoneFetch, (_file, name) => `file:///saved/${name}`),
     secureStore: {
       get: async (name) => keychain.get(name) ?? null,
       set: async (name, value) => void keychain.set(name, value),

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveDock } from '@/components/navigation/AboveDock';
 import { dockClearance } from '@/components/navigation/TabDock';
 import { MASTHEAD_HEIGHT, Masthead } from '@/components/navigation/Masthead';
 import { useScrollDistance } from '@/hooks/useScrollDistance';
@@ -16,7 +17,8 @@ export function TabScreen<Item>({ title, ...body }: Props<Item>): ReactNode {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { scrolled, onScroll } = useScrollDistance();
-  const covered = { top: top + MASTHEAD_HEIGHT, bottom: dockClearance(bottom) };
+  const aboveDock = useContext(AboveDock);
+  const covered = { top: top + MASTHEAD_HEIGHT, bottom: dockClearance(bottom) + aboveDock };
   return (
     <KeyboardSafeView style={{ backgroundColor: colors.background }}>
       <Masthead title={title} scrolled={scrolled} />

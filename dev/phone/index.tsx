@@ -6,6 +6,7 @@ import { createPhoneSharing } from '@/services/phoneSharing';
 import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
 import { browserDownloads } from './browserDownloads';
+import { offlineFiles } from '@/storage/offlineFiles';
 import { browserServices } from './browserServices';
 import { fakeBilling } from './fakeBilling';
 import { fetchAndFollowClock, serverClock } from './serverClock';
@@ -21,6 +22,7 @@ const services: Services = {
   apiUrl,
   fetch: fetchAndFollowClock,
   clock: serverClock,
+  offlineFiles,
   secureStore: keychain,
   fileSharing: Platform.OS === 'web' ? browserDownloads : createPhoneSharing(),
   push: standInPush,

@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react';
-
 /** A player that makes no sound. A test moves it along with `report`. */
 class Player {
   source = null;
@@ -29,7 +27,8 @@ class Player {
   setPlaybackRate = (playbackRate) => this.report({ playbackRate });
   setActiveForLockScreen = (isActive, details) => (this.lockScreen = isActive ? details : null);
   clearLockScreenControls = () => (this.lockScreen = null);
-  remove = () => this.report({ playing: false, isLoaded: false });
+  remove = () => undefined;
+  release = () => this.listeners.clear();
 }
 
 /** Newest last. */
@@ -40,13 +39,6 @@ export function createAudioPlayer(source = null) {
   player.replace(source);
   players.push(player);
   return player;
-}
-
-export function useAudioPlayerStatus(player) {
-  return useSyncExternalStore(
-    (onChange) => player.addListener('playbackStatusUpdate', onChange).remove,
-    () => player.currentStatus,
-  );
 }
 
 export async function setAudioModeAsync() {}
