@@ -65,7 +65,7 @@ test('the warming timer keeps running while another page is read', async () => {
   await turnTo('Warm your hands');
   await press('Start a 2-minute timer');
   await press('Next');
-  await world.advanceClock({ minutes: 1 });
+  await world.advanceClock({ minutes: 1.1 });
   await press('Previous step');
   expect(await screen.findByText(/^0:\d\d$/)).toBeOnTheScreen();
 });

@@ -12,14 +12,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useSynced } from '@/hooks/useSynced';
 import { orderFreeKit } from '@/stores/kits';
+import { subscriptionStore } from '@/stores/subscription';
 import { showOnForm } from '@/utils/formErrors';
 import { listMarkers } from './wording';
 
 export function FreeKitForm({ kit }: { kit: Kit }): ReactNode {
   // Ordering uses the offer up a moment before this screen is left.
   const [offer] = useState(() => freeKitOffer(kit));
-  const form = useAddressForm(kit.address);
+  const form = useAddressForm(useSynced(subscriptionStore)?.address ?? kit.address);
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   if (!offer) return <Redirect href={`/kits/${kit.id}`} />;
 

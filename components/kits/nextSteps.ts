@@ -22,6 +22,7 @@ export function nextSteps(kit: Kit): Action[] {
   }
   if (kit.collection === 'home' && kit.status === 'collected') {
     steps.push({ label: 'Posted', onPress: () => markPosted(kit.id) });
+    if (kit.answers) steps.push(link('How to post', `${here}/guide`));
   }
   if (needsClinicVisit(kit)) {
     steps.push(link(kit.booking ? 'Open your booking' : 'Book a clinic visit', `${here}/booking`));

@@ -18,7 +18,10 @@ import { usePaints } from './paints';
 const WIDTH = 240;
 const HEIGHT = 200;
 const BLEED = 16;
-const SHARE_OF_SCREEN_HEIGHT = 0.34;
+
+// In points. On a short screen the drawing gives way, as scrolling is awkward with one wet hand.
+const ROOM_FOR_WORDS_AND_BUTTONS = 550;
+const LEAST_HEIGHT = 140;
 
 const Playback = createContext<{ progress?: SharedValue<number>; unit: number }>({ unit: 1 });
 
@@ -33,7 +36,8 @@ interface StageProps {
 export function Stage({ seconds, stillAt, children }: StageProps): ReactNode {
   const { halo } = usePaints();
   const { width, height } = useWindowDimensions();
-  const unit = Math.min((width - 2 * SPACE.md) / WIDTH, (height * SHARE_OF_SCREEN_HEIGHT) / HEIGHT);
+  const room = Math.max(height - ROOM_FOR_WORDS_AND_BUTTONS, LEAST_HEIGHT);
+  const unit = Math.min((width - 2 * SPACE.md) / WIDTH, room / HEIGHT);
   const isStill = useReducedMotion();
   const progress = useSharedValue(isStill ? stillAt : 0);
 

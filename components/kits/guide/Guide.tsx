@@ -8,6 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { GuideBody } from './GuideBody';
 import { Help } from './Help';
@@ -55,8 +57,18 @@ export function Guide({ kit }: { kit: Kit }): ReactNode {
       </Row>
     </>
   );
+  const counter = (
+    <Text aria-hidden variant="captionStrong" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+      {index + 1}/{pages.length}
+    </Text>
+  );
   return (
-    <Screen exit="close" progress={{ step: index + 1, total: pages.length }} footer={controls}>
+    <Screen
+      exit="close"
+      progress={{ step: index + 1, total: pages.length }}
+      right={counter}
+      footer={controls}
+    >
       <GuideBody kit={kit} page={page} />
     </Screen>
   );

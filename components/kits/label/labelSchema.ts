@@ -17,9 +17,14 @@ export type LabelInput = z.input<typeof fields>;
 export type Label = z.output<typeof fields>;
 
 /** The ID is compared on the phone, so it works offline and says nothing of anyone else's kit. */
-export function labelSchema(kit: Kit): typeof fields {
+export function labelSchema(kit: Kit): z.ZodType<Label, LabelInput> {
   return fields.extend({
-    kitId: kitIdSchema.refine((id) => id === kit.id, ANOTHER_KIT),
+    kitId: z
+      .string()
+      .trim()
+      .min(1, 'Scan or type the kit ID.')
+      .pipe(kitIdSchema)
+      .refine((id) => id === kit.id, ANOTHER_KIT),
     collectedAt: z.date().superRefine((time, context) => {
       const fault = timeFault(time, whenOrdered(kit), now());
       if (fault) context.addIssue(fault);
