@@ -1,29 +1,52 @@
 import { getMarker } from '@rowan/core/markers/catalogue';
+import type { AdviceItem } from '@rowan/core/results/guidance';
 import type { ResultSet } from '@rowan/core/results/result-set';
 import type { ReactNode } from 'react';
 import { Section } from '@/components/ui/Section';
-import { CitedCard } from './CitedCard';
+import { TONE_ICONS } from '@/components/ui/toneIcons';
+import { type CardHeading, CitedCard } from './CitedCard';
+import { toneOf } from './tones';
 
-export function Guidance({ set: { advice, insights } }: { set: ResultSet }): ReactNode {
+interface Run extends Pick<AdviceItem, 'id' | 'markerCode'> {
+  items: AdviceItem[];
+}
+
+/** Only neighbours about one marker share a card, so that the most urgent advice stays first. */
+function runsOf(advice: AdviceItem[]): Run[] {
+  const runs: Run[] = [];
+  for (const item of advice) {
+    const last = runs.at(-1);
+    if (last?.markerCode === item.markerCode) last.items.push(item);
+    else runs.push({ id: item.id, markerCode: item.markerCode, items: [item] });
+  }
+  return runs;
+}
+
+function headingOf(run: Run, { markers }: ResultSet): CardHeading | undefined {
+  const result = markers.find(({ markerCode }) => markerCode === run.markerCode);
+  if (!result) return undefined;
+  const tone = toneOf(result.flag);
+  return { title: getMarker(result.markerCode).shortName, icon: TONE_ICONS[tone], tone };
+}
+
+export function Guidance({ set }: { set: ResultSet }): ReactNode {
   return (
     <>
-      {advice.length > 0 && (
+      {set.advice.length > 0 && (
         <Section title="What to do next">
-          {advice.map(({ id, markerCode, text, source }) => (
-            <CitedCard
-              key={id}
-              icon="water-outline"
-              title={markerCode && getMarker(markerCode).shortName}
-              text={text}
-              source={source}
-            />
+          {runsOf(set.advice).map((run) => (
+            <CitedCard key={run.id} heading={headingOf(run, set)} items={run.items} />
           ))}
         </Section>
       )}
-      {insights.length > 0 && (
+      {set.insights.length > 0 && (
         <Section title="Your habits and your numbers">
-          {insights.map(({ id, title, text, source }) => (
-            <CitedCard key={id} icon="bulb-outline" title={title} text={text} source={source} />
+          {set.insights.map((insight) => (
+            <CitedCard
+              key={insight.id}
+              heading={{ title: insight.title, icon: 'bulb', tone: 'info' }}
+              items={[insight]}
+            />
           ))}
         </Section>
       )}

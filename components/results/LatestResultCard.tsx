@@ -28,6 +28,7 @@ export function LatestResultCard({ tinted }: { tinted?: boolean }): ReactNode {
         <Text variant="subheading">{headline}</Text>
         <Text variant="small" color="muted">
           Your test of {formatDay(set.sampledAt, now)}
+          {set.corrections.length > 0 && ', corrected by the lab'}
         </Text>
       </Column>
       <Tally markers={set.markers} />

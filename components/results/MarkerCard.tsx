@@ -54,16 +54,18 @@ export function MarkerCard(props: Props): ReactNode {
 }
 
 function Meaning({ result, sex, isSameDay }: Props): ReactNode {
-  const { code, description, meaning } = getMarker(result.markerCode);
+  const { code, meaning } = getMarker(result.markerCode);
+  if (result.flag === 'normal') return <Text variant="small">{meaning.normal}</Text>;
+  // An everyday explanation beside an urgent value could talk someone out of getting help.
+  if (isSameDay)
+    return <Text variant="small">Tell the doctor you speak to about this result.</Text>;
+
   // Bands follow today's profile and catalogue, so they could contradict an older range's flag.
   const band = isSameRange(result, rangeFor(code, sex)) ? bandFor(result, sex) : null;
-  // An everyday explanation beside an urgent value could talk someone out of getting help.
-  const mayBeUrgent = isSameDay && result.flag !== 'normal';
-
   return (
     <Text variant="small">
       {band && <Text variant="smallStrong">{band.wording}. </Text>}
-      {mayBeUrgent ? description : meaning[result.flag]}
+      {meaning[result.flag]}
     </Text>
   );
 }

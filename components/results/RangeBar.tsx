@@ -34,6 +34,7 @@ export function RangeBar({ result }: { result: Reported }): ReactNode {
           />
         ))}
         <View
+          testID="range-pointer"
           style={[
             styles.pointer,
             { left: `${pointerPlace(result) * 100}%`, borderColor: tones[flag].ink },

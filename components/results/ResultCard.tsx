@@ -32,6 +32,11 @@ export function ResultCard({ set, isCurrent }: Props): ReactNode {
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
       {isCurrent && <Text color={kind === 'same_day' ? 'urgent' : 'text'}>{headline}</Text>}
+      {set.corrections.length > 0 && (
+        <Text variant="small" color="muted">
+          Corrected by the lab
+        </Text>
+      )}
       {set.status === 'ready' && <Tally markers={set.markers} />}
     </Card>
   );

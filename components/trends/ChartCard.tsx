@@ -8,14 +8,15 @@ import { SPACE } from '@/constants/theme';
 import { formatLongDate } from '@/utils/dates';
 import { ChangeRow } from './ChangeRow';
 import { ChartKey } from './ChartKey';
+import type { PlanInSpan } from './plansInSpan';
 import type { Span } from './spans';
 import { TrendChart } from './TrendChart';
 
-// The screen's padding and the card's border. Measuring instead would leave the first frame empty.
-const ROOM_BESIDE_CHART = 2 * (SPACE.md + 1);
+// Padding, borders and room for the last label. Measuring would leave the first frame empty.
+const ROOM_BESIDE_CHART = 2 * (SPACE.md + 1) + SPACE.sm;
 
 /** The touched point reads out above the graph, where a finger cannot cover it. */
-export function ChartCard({ span }: { span: Span }): ReactNode {
+export function ChartCard({ span, plans }: { span: Span; plans: PlanInSpan[] }): ReactNode {
   const width = useWindowDimensions().width - ROOM_BESIDE_CHART;
   const [touched, setTouched] = useState<HistoryPoint>();
   const selected =
@@ -25,9 +26,15 @@ export function ChartCard({ span }: { span: Span }): ReactNode {
     <Card>
       <ValueAndFlag result={selected} label={formatLongDate(selected.sampledAt)} />
       <View style={styles.chart}>
-        <TrendChart span={span} width={width} selected={selected} onSelect={setTouched} />
+        <TrendChart
+          span={span}
+          plans={plans}
+          width={width}
+          selected={selected}
+          onSelect={setTouched}
+        />
       </View>
-      <ChartKey span={span} />
+      <ChartKey span={span} hasPlans={plans.length > 0} />
       <Divider />
       <ChangeRow span={span} />
     </Card>

@@ -8,6 +8,8 @@ import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { formatLongDate } from '@/utils/dates';
 import { valueDomain } from './axes';
+import { PlanShading } from './PlanShading';
+import type { PlanInSpan } from './plansInSpan';
 import { MOST_ROOMY_POINTS, type Span } from './spans';
 import { AXIS_TEXT_SIZE, TimeAxis } from './TimeAxis';
 import { TrendDot } from './TrendDot';
@@ -16,6 +18,7 @@ export const BAND_OPACITY = 0.14;
 
 interface Props {
   span: Span;
+  plans: PlanInSpan[];
   width: number;
   selected: HistoryPoint;
   onSelect: (point?: HistoryPoint) => void;
@@ -28,7 +31,7 @@ function describe({ points, first, last }: Span): string {
   return `${shortName} graph of ${points.length} results, from ${at(first)} to ${at(last)}. The normal range is ${formatRange(last)}.`;
 }
 
-export function TrendChart({ span, width, selected, onSelect }: Props): ReactNode {
+export function TrendChart({ span, plans, width, selected, onSelect }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const { points, last } = span;
   const data = useMemo(
@@ -91,6 +94,7 @@ export function TrendChart({ span, width, selected, onSelect }: Props): ReactNod
       // Only this slot is told where the plot lies. A point is always selected, so it always draws.
       renderCrosshair={({ plot, x }) => (
         <G>
+          <PlanShading plans={plans} span={span} plot={plot} />
           <TimeAxis span={span} plot={plot} />
           <Line
             x1={x}

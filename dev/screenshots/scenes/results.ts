@@ -2,6 +2,7 @@ import { type Customer, newCustomer } from '../../harness/customers';
 import { addHistory } from '../../harness/history';
 import { labAnswers, type LabValues } from '../../harness/lab';
 import { orderKit } from '../../harness/orders';
+import { followPlan, startPlan } from '../../harness/plans';
 import { awaitingResult, releasedResult, releaseResult } from '../../harness/reviews';
 import type { Scenes, Stage } from '../scene';
 
@@ -59,6 +60,16 @@ async function testsWithBounds(customer: Customer): Promise<void> {
   }
 }
 
+async function testsAroundPlan(customer: Customer): Promise<void> {
+  await addHistory(customer, { count: 2, markerCodes: ['vitamin_d'] });
+  const plan = await startPlan(customer);
+  await customer.world.advanceClock({ days: 14 });
+  await followPlan(customer, plan);
+  await customer.post(`/plans/${plan.id}/end`);
+  await customer.world.advanceClock({ days: 10 });
+  await releasedResult(customer, { vitamin_d: 74 });
+}
+
 export const scenes: Scenes = {
   empty: scene(async () => undefined, '/results'),
   list: scene(everyStatus, '/results'),
@@ -72,6 +83,7 @@ export const scenes: Scenes = {
   retest: scene(rejectedTest),
   'trend-one-point': scene(firstTest, '/trends/vitamin_d'),
   'trend-bounds': scene(testsWithBounds, '/trends/hs_crp'),
+  'trend-plan': scene(testsAroundPlan, '/trends/vitamin_d'),
   'trend-two-years': scene(tenYears, '/trends/vitamin_d'),
   'trend-ten-years': scene(tenYears, '/trends/ferritin', 'All results'),
 };
