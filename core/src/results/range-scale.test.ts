@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { MARKERS } from '../markers/catalogue';
 import { flagFor } from '../markers/flag';
 import { rangeFor } from '../markers/range';
-import { normalBand, placeOnBar } from './range-scale';
+import { normalBand, placeOnBar, pointerPlace } from './range-scale';
 
 test('every value is drawn on the bar, in the part that its flag names', () => {
   const values = fc.nat(200_000).map((hundredths) => hundredths / 100);
@@ -18,4 +18,9 @@ test('every value is drawn on the bar, in the part that its flag names', () => {
     }),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+test('a bound that the GP judged low points at the low part, though its figure is in range', () => {
+  const result = { value: 1, comparator: '<', flag: 'low', ...rangeFor('tsh', 'female') };
+  expect(pointerPlace(result)).toBeLessThan(normalBand(result).from);
 });
