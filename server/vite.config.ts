@@ -1,5 +1,6 @@
 import { defineConfig } from 'vite';
 
 export default defineConfig({
-  build: { ssr: 'src/main.ts', target: 'node20', sourcemap: true },
+  // Every chunk sits directly in dist/, which `serverPath` relies on.
+  build: { ssr: 'src/main.ts', target: 'node20', sourcemap: true, assetsDir: '' },
 });

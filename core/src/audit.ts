@@ -27,6 +27,7 @@ export const AUDIT_ACTIONS = {
   staff_added: 'Added a member of staff',
   staff_changed: 'Changed a member of staff',
   authenticator_reset: 'Reset an authenticator',
+  authenticator_reset_on_server: 'Had their authenticator reset on the server',
 } as const;
 
 export type AuditAction = keyof typeof AUDIT_ACTIONS;

@@ -90,6 +90,11 @@ CREATE TABLE "saved_content" (
 	"sealed_items" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "keys_in_use" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"proof" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "kits" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,

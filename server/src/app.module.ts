@@ -3,6 +3,7 @@ import { AccessService } from './access/access.service';
 import { BillingModule } from './billing/billing.module';
 import { ClinicsModule } from './clinics/clinics.module';
 import { ContentModule } from './content/content.module';
+import { EncryptionModule } from './encryption/encryption.module';
 import { HealthController } from './health/health.controller';
 import { KitRoutesModule } from './kits/kit-routes.module';
 import { LabModule } from './lab/lab.module';
@@ -18,6 +19,7 @@ import { SyncModule } from './sync/sync.module';
 
 @Module({
   imports: [
+    EncryptionModule,
     BillingModule,
     SignInModule,
     ProfileModule,

@@ -11,7 +11,7 @@ export class AuditService {
 
   async record(
     db: Executor,
-    member: Caller,
+    member: Pick<Caller, 'id' | 'role'>,
     action: AuditAction,
     about: { userId: string } | { subject: string },
   ): Promise<void> {

@@ -1,6 +1,7 @@
 import { drizzle, NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool } from 'pg';
+import { Pool, type PoolClient, type PoolConfig } from 'pg';
 import type { Log } from '../platform/log';
+import type { Settings } from '../platform/settings';
 
 export abstract class Database extends NodePgDatabase {
   abstract readonly $client: Pool;
@@ -11,8 +12,14 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Inside a transaction always pass the transaction: waiting for a second connection can deadlock. */
 export type Executor = Database | Transaction;
 
-export function createPool(url: string, log: Log, max: number): Pool {
-  const pool = new Pool({ connectionString: url, max, connectionTimeoutMillis: 10_000 });
+export function createPool(config: PoolConfig, log: Log): Pool {
+  const pool = new Pool({
+    connectionTimeoutMillis: 10_000,
+    // Finds out about a host that has gone without closing its connections, as in a failover.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...config,
+  });
   // Without listeners a cut connection ends the process. The pool replaces it by itself.
   const report = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   pool.on('error', report);
@@ -20,8 +27,28 @@ export function createPool(url: string, log: Log, max: number): Pool {
   return pool;
 }
 
-export function connect(url: string, log: Log): Database {
-  return drizzle({ client: createPool(url, log, 10), casing: 'snake_case' });
+/** Key rotation reads this name, on the connection that every server keeps open. */
+export const connectionName = (keyId: number | '%'): string => `rowan, sealing with key ${keyId}`;
+
+const casing = 'snake_case';
+
+/** Drizzle's own never gives back a connection whose `begin` fails, so outages drain the pool. */
+function transactionsOn(pool: Pool): Database['transaction'] {
+  const sessions = new WeakMap<PoolClient, NodePgDatabase>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzle({ client, casing });
+    sessions.set(client, session);
+    return session.transaction(work, config).finally(() => client.release());
+  };
+}
+
+export function connect({ databaseUrl, encryptionKeys: [key] }: Settings, log: Log): Database {
+  const pool = createPool(
+    { connectionString: databaseUrl, application_name: connectionName(key.id), min: 1, max: 10 },
+    log,
+  );
+  return Object.assign(drizzle({ client: pool, casing }), { transaction: transactionsOn(pool) });
 }
 
 /** The row of a query that always gives one, such as an insert with `returning`. */

@@ -4,6 +4,7 @@ export * from '../billing/billing.tables';
 export * from '../billing/payments.tables';
 export * from '../clinics/clinics.tables';
 export * from '../content/content.tables';
+export * from '../encryption/encryption.tables';
 export * from '../kits/kits.tables';
 export * from '../lab/lab.tables';
 export * from '../media/media.tables';

@@ -19,7 +19,7 @@ declare const holds: unique symbol;
 /** Key id (1 byte), nonce (12), tag (16), then the value's JSON under AES-256-GCM. */
 export type Sealed<Value> = Buffer & { [holds]: Value };
 
-type SealedColumn<Value> = AnyPgColumn<{ data: Sealed<Value> }>;
+export type SealedColumn<Value> = AnyPgColumn<{ data: Sealed<Value> }>;
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_START = 1;

@@ -42,7 +42,7 @@ export class Jobs {
     private readonly db: Database,
     private readonly log: Log,
   ) {
-    this.pool = createPool(settings.databaseUrl, log, CONCURRENT_JOBS);
+    this.pool = createPool({ connectionString: settings.databaseUrl, max: CONCURRENT_JOBS }, log);
     this.everyMinute('hurry_stalled_jobs', () => this.hurryStalledJobs());
   }
 

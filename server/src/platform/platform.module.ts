@@ -20,7 +20,7 @@ export class PlatformModule implements OnApplicationShutdown {
       { provide: Clock, useValue: services.clock },
       { provide: PaymentGateway, useValue: services.paymentGateway },
       { provide: PushGateway, useValue: services.push },
-      { provide: Database, useValue: connect(settings.databaseUrl, log) },
+      { provide: Database, useValue: connect(settings, log) },
       { provide: Vault, useValue: new Vault(settings.encryptionKeys) },
       Jobs,
       Mailer,

@@ -1,5 +1,4 @@
 import { Controller, Get, Param, Redirect, Res } from '@nestjs/common';
-import { ApiExcludeController } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { Public } from '../access/allow';
 import { serverPath } from '../paths';
@@ -8,7 +7,6 @@ const BUILD = serverPath('..', 'console', 'dist');
 const ASSETS = serverPath('..', 'console', 'dist', 'assets');
 
 /** The console's files hold no data, so they are public. What they fetch is not. */
-@ApiExcludeController()
 @Controller('console')
 export class ConsoleController {
   @Get()

@@ -85,10 +85,19 @@ export class StaffService {
         throw conflict('own_authenticator', 'Ask another admin to reset your authenticator.');
       }
       await this.load(tx, id);
-      const row = await this.update(tx, id, { sealedAuthenticatorKey: null, lastCodeStep: null });
-      await this.signOutEverywhere(tx, id);
+      const row = await this.forgetAuthenticator(tx, id);
       await this.audit.record(tx, admin, 'authenticator_reset', asSubject(row));
       return row;
+    });
+  }
+
+  /** For the server's own command, which is the way back for a sole admin. */
+  resetAuthenticatorOf(email: string): Promise<StaffMember> {
+    return this.oneAtATime(async (tx) => {
+      const [member] = await tx.select().from(staff).where(eq(staff.email, email));
+      if (!member) throw notFound('member of staff');
+      await this.audit.record(tx, member, 'authenticator_reset_on_server', asSubject(member));
+      return this.forgetAuthenticator(tx, member.id);
     });
   }
 
@@ -118,6 +127,12 @@ export class StaffService {
 
   private update(tx: Transaction, id: string, changes: Partial<StaffRow>): Promise<StaffRow> {
     return tx.update(staff).set(changes).where(eq(staff.id, id)).returning().then(onlyRow);
+  }
+
+  private async forgetAuthenticator(tx: Transaction, id: string): Promise<StaffRow> {
+    const row = await this.update(tx, id, { sealedAuthenticatorKey: null, lastCodeStep: null });
+    await this.signOutEverywhere(tx, id);
+    return row;
   }
 
   private async signOutEverywhere(tx: Transaction, id: string): Promise<void> {
