@@ -78,21 +78,24 @@ async function pay(order: Order, priceGbp: number): Promise<Attempt> {
     .catch(() => Promise.reject(new ApiError(WALLET_UNREACHABLE)));
   if ('declined' in outcome) {
     await keep(null);
-    throw new ApiError({ code: 'payment_declined', message: outcome.reason });
+    throw new ApiError({
+      code: 'payment_declined',
+      message: `${outcome.reason} You haven’t been charged.`,
+    });
   }
   const paid = { id, order, paymentRef: outcome.paymentRef };
   await keep(paid);
   return paid;
 }
 
-async function submit({ order, paymentRef }: Attempt): Promise<void> {
+async function submit({ id, order, paymentRef }: Attempt): Promise<void> {
   try {
     const placed = await api.post<PlacedOrder>('/orders', { ...order, paymentRef });
     await Promise.all([storedAttempt.write(null), refresh()]);
     if (useSession.getState().token) useCheckout.setState({ ...EMPTY, placed });
   } catch (error) {
-    // The server refunds a payment that it refuses, so the next try is a new payment.
-    if (isRefusal(error)) await keep(null);
+    // Bad input leaves the payment unspent. Any other refusal has declined or refunded it.
+    if (isRefusal(error)) await keep(error.status === 400 ? { id, order, paymentRef: null } : null);
     throw error;
   }
 }

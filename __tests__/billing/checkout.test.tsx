@@ -1,14 +1,24 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setPayments } from '@/dev/harness/orders';
+import { newCustomer } from '@/dev/harness/customers';
+import { SAMPLE_ORDER, setPayments } from '@/dev/harness/orders';
 import { fakeBilling } from '@/dev/phone/fakeBilling';
 import { billingWithoutWallet } from '@/services/billing';
-import { goOffline, relaunchApp } from '../support/app';
+import { startCheckout } from '@/stores/checkout';
+import { goOffline, openApp, openLink, relaunchApp } from '../support/app';
 import { fill, press } from '../support/gestures';
 import { failNext, loseNextReply } from '../support/network';
 import { fillAddress, reachCheckout } from '../support/ordering';
 import { world } from '../support/world';
 
 const PAY = 'Pay £48 today';
+
+async function openCheckout(ownServices = {}) {
+  await world.setClock('2027-01-15T12:00:00Z');
+  const customer = await newCustomer(world);
+  startCheckout(SAMPLE_ORDER);
+  await openApp(customer, '/checkout', ownServices);
+  return customer;
+}
 
 /** `payments` holds each separate payment that the wallet was asked for. */
 async function readyToPay(billing = fakeBilling) {
@@ -17,7 +27,7 @@ async function readyToPay(billing = fakeBilling) {
     payments.add(order.attemptId);
     return billing.pay(order);
   };
-  const customer = await reachCheckout({ billing: { ...billing, pay } });
+  const customer = await openCheckout({ billing: { ...billing, pay } });
   await fillAddress();
   const tally = async () => ({
     payments: payments.size,
@@ -31,7 +41,7 @@ const confirmation = () => screen.findByText('Your kit is ordered');
 afterEach(() => setPayments(world, { wallet: 'approve' }));
 
 test('Checkout says what is charged next, and when', async () => {
-  await reachCheckout();
+  await openCheckout();
   expect(screen.getByText(/^Then £48 every 3 months, from Thu 15 Apr\./)).toBeVisible();
 });
 
@@ -44,7 +54,7 @@ test('a bad postcode is named beside its field, before any payment', async () =>
 });
 
 test('a build with no wallet says that payments are not set up, and offers no way to pay', async () => {
-  await reachCheckout({ billing: billingWithoutWallet });
+  await openCheckout({ billing: billingWithoutWallet });
   expect(screen.getByText(/^Payments are not set up/)).toBeVisible();
   expect(screen.queryByRole('button', { name: PAY })).toBeNull();
 });
@@ -57,10 +67,10 @@ test('offline, paying says so and keeps the address', async () => {
   expect(screen.getByLabelText('Address line 1')).toHaveDisplayValue('1 Sample Street');
 });
 
-test('the address survives a trip back to the builder', async () => {
+test('the address is still there after leaving Checkout and coming back', async () => {
   await readyToPay();
   await press('Back');
-  await press('Continue to checkout');
+  await openLink('/checkout');
   expect(await screen.findByLabelText('Town or city')).toHaveDisplayValue('London');
 });
 
@@ -72,7 +82,8 @@ test('a price that the server has changed is shown before anything is paid', asy
 });
 
 test('leaving the confirmation leads Home, not back into the builder', async () => {
-  await readyToPay();
+  await reachCheckout();
+  await fillAddress();
   await press(PAY);
   await press('Done');
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();

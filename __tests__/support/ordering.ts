@@ -9,11 +9,10 @@ export async function chooseVitaminDAndCholesterol() {
   await press('Cholesterol', 'checkbox');
 }
 
-/** A new customer at Checkout on 15 January 2027, with a £48 order. */
-export async function reachCheckout(ownServices = {}) {
-  await world.setClock('2027-01-15T12:00:00Z');
+/** A new customer at Checkout, with a £48 order. */
+export async function reachCheckout() {
   const customer = await newCustomer(world);
-  await openApp(customer, '/builder', ownServices);
+  await openApp(customer, '/builder');
   await chooseVitaminDAndCholesterol();
   await press('Continue');
   await press('Continue to checkout');

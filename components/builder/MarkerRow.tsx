@@ -1,9 +1,8 @@
-import { isCalculated } from '@rowan/core/markers/catalogue';
+import { getMarker, isCalculated } from '@rowan/core/markers/catalogue';
 import type { Marker } from '@rowan/core/markers/marker';
 import { withMarkers, withoutMarkers } from '@rowan/core/markers/selection';
 import { formatPounds } from '@rowan/core/money';
 import type { ReactNode } from 'react';
-import { listMarkers } from '@/components/kits/wording';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Column } from '@/components/ui/Column';
 import { listStyles } from '@/components/ui/ListGroup';
@@ -21,6 +20,7 @@ export function MarkerRow({
   const { code, shortName, description, inputs } = marker;
   const checked = chosen.includes(code);
   const isFree = isCalculated(code);
+  const inputNames = inputs.map((input) => getMarker(input).shortName).join(' + ');
 
   function toggle(): void {
     if (!checked) onChange(withMarkers(chosen, [code]));
@@ -37,15 +37,13 @@ export function MarkerRow({
             {shortName}
           </Text>
           <Text variant="smallStrong" color={isFree ? 'accent' : 'text'}>
-            {isFree ? 'Free' : formatPounds(marker.priceGbp)}
+            {isFree ? checked && 'Included' : formatPounds(marker.priceGbp)}
           </Text>
         </Row>
         <Text variant="small" color="muted">
           {description}
         </Text>
-        {isFree && (
-          <Text variant="caption" color="accent">{`Comes with: ${listMarkers(inputs)}`}</Text>
-        )}
+        {isFree && <Text variant="caption" color="accent">{`Free with ${inputNames}`}</Text>}
       </Column>
     </Tappable>
   );

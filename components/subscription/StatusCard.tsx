@@ -1,20 +1,17 @@
 import type { Subscription } from '@rowan/core/billing/subscription';
 import { howOften } from '@rowan/core/billing/wording';
 import { formatPounds } from '@rowan/core/money';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/ui/Badge';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useSynced } from '@/hooks/useSynced';
 import { useNow } from '@/services/clock';
+import { kitsStore } from '@/stores/kits';
 import { formatDay } from '@/utils/dates';
-
-const BADGES = {
-  active: { label: 'Active', tone: 'normal' },
-  paused: { label: 'Paused', tone: 'info', icon: 'pause-circle' },
-  payment_failed: { label: 'Payment failed', tone: 'urgent' },
-  cancelled: { label: 'Cancelled', tone: 'neutral' },
-} as const;
+import { StatusBadge } from './StatusBadge';
 
 function describe(subscription: Subscription, now: Date): { headline: string; detail: string } {
   const { status, pausedUntil, declineReason } = subscription;
@@ -32,24 +29,31 @@ function describe(subscription: Subscription, now: Date): { headline: string; de
   if (status === 'payment_failed') {
     return { headline: 'On hold', detail: `We’ll send it as soon as ${price} is paid.` };
   }
-  const pause = pausedUntil ? `Paused until ${formatDay(pausedUntil, now)}. ` : '';
+  const pause = pausedUntil ? ` Your pause ends on ${formatDay(pausedUntil, now)}.` : '';
   return {
     headline: formatDay(subscription.nextDispatch, now),
-    detail: `${pause}You pay ${price} when it’s sent, then ${howOften(subscription.frequencyMonths)}.`,
+    detail: `You pay ${price} when it’s sent, then ${howOften(subscription.frequencyMonths)}.${pause}`,
   };
 }
 
 export function StatusCard({ subscription }: { subscription: Subscription }): ReactNode {
   const { headline, detail } = describe(subscription, useNow());
+  const comingKit = useSynced(kitsStore)?.find(({ status }) => status === 'ordered');
   return (
     <FeatureCard label="Next kit" tone={subscription.status === 'active' ? 'accent' : undefined}>
       <Row justify="space-between" wrap>
         <Text variant="title">{headline}</Text>
-        <Badge {...BADGES[subscription.status]} />
+        <StatusBadge status={subscription.status} />
       </Row>
       <Text variant="small" color="muted">
         {detail}
       </Text>
+      {comingKit && (
+        <TextButton
+          label="Track the kit that’s already ordered"
+          onPress={() => router.push(`/kits/${comingKit.id}`)}
+        />
+      )}
     </FeatureCard>
   );
 }

@@ -1,7 +1,7 @@
-import { type CalendarDate, daysBetween, plusDays, plusMonths, toCalendarDate } from '../calendar';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
+import { type CalendarDate, daysBetween, plusDays, plusMonths, toCalendarDate } from '../calendar';
 import type { Frequency } from './order';
 import type { Subscription } from './subscription';
 

@@ -30,7 +30,7 @@ export function reminder(subscription: Subscription): Message {
   return {
     ...ABOUT_SUBSCRIPTION,
     title: 'Your next kit is coming up',
-    body: `We’ll charge ${price(subscription)} on ${day(subscription.nextDispatch)} and send your kit. If you need to change anything, do it in the app before then.`,
+    body: `We’ll charge ${price(subscription)} on ${day(subscription.nextDispatch)} and send your kit. Until then you can change, pause or cancel in the app.`,
   };
 }
 
@@ -52,14 +52,30 @@ export function declined(subscription: Subscription, payment: PaymentRow): Messa
       body: `We still couldn’t take ${amount(payment)}, so we’ve cancelled your subscription. You owe nothing, your results stay in the app, and you can order again whenever you like.`,
     };
   }
-  const whatNext =
-    nextRetry === lastTry
-      ? `We’ll try once more on ${day(lastTry)}. If that fails, your subscription will end.`
-      : `We’ll try again on ${day(nextRetry)}.`;
+  const isLastWarning = nextRetry === lastTry;
+  const whatNext = isLastWarning
+    ? `We’ll try once more on ${day(lastTry)}. If that fails, your subscription will end.`
+    : `We’ll try again on ${day(nextRetry)}.`;
   return {
     ...ABOUT_SUBSCRIPTION,
-    title: 'Your payment didn’t go through',
+    title: isLastWarning ? 'Your subscription is about to end' : 'Your payment didn’t go through',
     body: `We couldn’t take ${amount(payment)} for your next kit. ${declineReason} ${whatNext} You can also retry now in the app.`,
+  };
+}
+
+export function delayed(subscription: Subscription): Message {
+  return {
+    ...ABOUT_SUBSCRIPTION,
+    title: 'You’ve delayed your next kit',
+    body: nextPayment(subscription),
+  };
+}
+
+export function paused(subscription: Subscription): Message {
+  return {
+    ...ABOUT_SUBSCRIPTION,
+    title: 'Your subscription is paused',
+    body: `${nextPayment(subscription)} You can resume sooner in the app.`,
   };
 }
 
@@ -71,11 +87,13 @@ export function pauseEnded(subscription: Subscription): Message {
   };
 }
 
-export const CANCELLED: Message = {
-  ...ABOUT_SUBSCRIPTION,
-  title: 'Your subscription is cancelled',
-  body: 'You won’t be charged again. Any kit we’ve already sent will still be tested, and your results stay in the app.',
-};
+export function cancelled(): Message {
+  return {
+    ...ABOUT_SUBSCRIPTION,
+    title: 'Your subscription is cancelled',
+    body: 'You won’t be charged again. Any kit we’ve already sent will still be tested, and your results stay in the app.',
+  };
+}
 
 export function refunded(payment: PaymentRow): Message {
   return {

@@ -3,6 +3,7 @@ import { afterAction, refusalOf, type SubscriptionAction } from '@rowan/core/bil
 import { afterPause, isChargeDue, isChargeNear, isPauseOver } from '@rowan/core/billing/schedule';
 import type { Subscription } from '@rowan/core/billing/subscription';
 import { type CalendarDate, londonDate } from '@rowan/core/calendar';
+import type { Message } from '@rowan/core/notifications/notification';
 import { Database, type Executor, type Transaction } from '../database/database';
 import { conflict, notFound } from '../http/api-error';
 import { KitsService } from '../kits/kits.service';
@@ -17,6 +18,15 @@ import { SubscriptionRecords } from './subscription-records.service';
 
 // Card issuers count repeated declines against a merchant.
 const RETRIES_PER_HOUR = 10;
+
+const CONFIRMATIONS: Partial<
+  Record<SubscriptionAction['action'], (after: Subscription) => Message>
+> = {
+  delay: messages.delayed,
+  pause: messages.paused,
+  resume: messages.pauseEnded,
+  cancel: messages.cancelled,
+};
 
 type Upkeep = (tx: Transaction, subscription: Subscription, today: CalendarDate) => Promise<void>;
 
@@ -53,7 +63,9 @@ export class SubscriptionService {
 
       const after = afterAction(before, request, today);
       await this.records.save(tx, after);
-      if (request.action === 'cancel') await this.windUp(tx, after);
+      if (request.action === 'cancel') await this.refundUnsentKits(tx, after);
+      const confirmation = CONFIRMATIONS[request.action]?.(after);
+      if (confirmation) await this.notifications.notify(tx, userId, confirmation);
       return after;
     });
     return request.action === 'retry' ? this.retry(subscription.id) : subscription;
@@ -86,11 +98,10 @@ export class SubscriptionService {
     });
   }
 
-  private async windUp(tx: Transaction, { id, userId }: Subscription): Promise<void> {
+  private async refundUnsentKits(tx: Transaction, { id }: Subscription): Promise<void> {
     const voided = await this.kits.cancelUndispatched(tx, id);
     const kitIds = voided.map((kit) => kit.id);
     await this.refunds.forKits(tx, kitIds);
-    await this.notifications.notify(tx, userId, messages.CANCELLED);
   }
 
   private async retry(id: string): Promise<Subscription> {

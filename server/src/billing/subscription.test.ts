@@ -67,6 +67,13 @@ describe('a pause', () => {
     return subscriber;
   }
 
+  test('is confirmed in writing, with the next payment', async () => {
+    const { messages } = await pausedForTwoMonths();
+    expect(await messages('Your subscription is paused')).toEqual([
+      expect.stringContaining('£48 on 15 April 2027'),
+    ]);
+  });
+
   test('stops charges and kits', async () => {
     const { renewals } = await pausedForTwoMonths();
     await world.setClock(noonOn('2027-03-14'));
@@ -158,6 +165,14 @@ describe('cancelling', () => {
       status: 409,
       body: { code: 'subscription_cancelled' },
     });
+  });
+
+  test('sent late for an old subscription leaves the new one alone', async () => {
+    const { id, customer, act, subscription } = await newSubscriber(server);
+    await act({ action: 'cancel', subscriptionId: id });
+    await orderKit(customer);
+    await act({ action: 'cancel', subscriptionId: id });
+    expect(await subscription()).toMatchObject({ status: 'active' });
   });
 
   test('lets the customer come back to a new subscription', async () => {
