@@ -1,3 +1,4 @@
+import { formatAddress } from '@rowan/core/address';
 import { quoteFor } from '@rowan/core/billing/order';
 import { PAYMENTS_NOT_SET_UP } from '@rowan/core/billing/payment';
 import { howOften } from '@rowan/core/billing/wording';
@@ -5,7 +6,6 @@ import { formatPounds } from '@rowan/core/money';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { AddressFields } from '@/components/address/AddressFields';
-import { formatAddress } from '@/components/address/formatAddress';
 import { type TypedAddress, useAddressForm } from '@/components/address/useAddressForm';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';

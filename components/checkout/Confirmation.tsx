@@ -1,8 +1,8 @@
+import { formatAddress } from '@rowan/core/address';
 import type { PlacedOrder } from '@rowan/core/billing/subscription';
 import { formatPounds } from '@rowan/core/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatAddress } from '@/components/address/formatAddress';
 import { Drawing } from '@/components/brand/Drawing';
 import { goBack } from '@/components/navigation/goBack';
 import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';

@@ -1,7 +1,7 @@
+import { formatAddress } from '@rowan/core/address';
 import { formatKitId } from '@rowan/core/kits/kit-id';
 import type { Kit } from '@rowan/core/kits/kit';
 import type { ReactNode } from 'react';
-import { formatAddress } from '@/components/address/formatAddress';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { listMarkers } from './wording';

@@ -1,9 +1,9 @@
+import { formatAddress } from '@rowan/core/address';
 import type { Subscription } from '@rowan/core/billing/subscription';
 import { howOften } from '@rowan/core/billing/wording';
 import { reportedCodes } from '@rowan/core/markers/selection';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { formatAddress } from '@/components/address/formatAddress';
 import { COLLECTION_NAMES } from '@/components/builder/wording';
 import { listMarkers } from '@/components/kits/wording';
 import { ListGroup } from '@/components/ui/ListGroup';
