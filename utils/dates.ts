@@ -33,3 +33,8 @@ export function formatLongDate(when: When): string {
 export function formatMonth(when: When): string {
   return format(toDate(when), 'MMM yyyy');
 }
+
+/** "Tuesday" */
+export function formatWeekday(when: When): string {
+  return format(toDate(when), 'EEEE');
+}

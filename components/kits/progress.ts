@@ -32,17 +32,15 @@ export function milestonesOf(kit: Kit): Milestone[] {
   const done = journey
     .filter(({ step }) => step === 'ordered' || hasReached(kit.status, step))
     .map(({ step, label }): Milestone => ({ label, at: kit[KIT_STEPS[step].at], state: 'done' }));
-  const toCome = journey
-    .slice(done.length)
-    .map(({ label }, index): Milestone => ({
-      label,
-      at: null,
-      state: index === 0 ? 'next' : 'later',
-    }));
+  const toCome = journey.slice(done.length).map(({ label }, index): Milestone => ({
+    label,
+    at: null,
+    state: index === 0 ? 'next' : 'later',
+  }));
   return done.concat(earlyEndOf(kit) ?? toCome);
 }
 
-const isUnderWay = (kit: Kit): boolean =>
+export const isUnderWay = (kit: Kit): boolean =>
   !hasFailed(kit) && kit.status !== 'cancelled' && kit.status !== 'released';
 
 export function awaitsSample(kit: Kit): boolean {

@@ -5,7 +5,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import type { IconName } from '@/components/ui/Icon';
 import type { ProfileFieldProps } from './useProfileForm';
 
-const GOAL_ICONS: Record<Goal, IconName> = {
+export const GOAL_ICONS: Record<Goal, IconName> = {
   energy: 'flash-outline',
   heart: 'heart-outline',
   blood_sugar: 'pulse-outline',

@@ -62,3 +62,12 @@ export async function followPlan(customer: Customer, plan: Plan): Promise<void> 
     for (const action of done) await tick(customer, action, plusDays(plan.startedAt, days));
   }
 }
+
+/** Moves the clock on ten days, in which a new customer has been following their plan. */
+export async function planUnderWay(world: World): ReturnType<typeof newPlan> {
+  const made = await newPlan(world);
+  await world.advanceClock({ days: 10 });
+  await followPlan(made.customer, made.plan);
+  await tick(made.customer, actionOf(made.plan, 'vitd_supp'), londonDate(await world.now()));
+  return made;
+}

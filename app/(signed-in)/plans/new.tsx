@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { NewPlanFlow } from '@/components/plans/NewPlanFlow';
+import { NoPlan } from '@/components/plans/NoPlan';
+import { Screen } from '@/components/ui/Screen';
+import { useSynced } from '@/hooks/useSynced';
+import { latestResultStore } from '@/stores/results';
+
+export default function NewPlanScreen(): ReactNode {
+  const newest = useSynced(latestResultStore);
+  const { resultSetId = newest?.id } = useLocalSearchParams<{ resultSetId?: string }>();
+  if (resultSetId) return <NewPlanFlow resultSetId={resultSetId} />;
+  return (
+    <Screen title="New plan">
+      <NoPlan />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ContentPicks } from '@/components/content/ContentPicks';
+import { currentKit } from '@/components/kits/progress';
+import { Awaiting } from '@/components/ui/Awaiting';
+import { useSynced } from '@/hooks/useSynced';
+import { useNow } from '@/services/clock';
+import { useCheckout } from '@/stores/checkout';
+import { kitsStore } from '@/stores/kits';
+import { plansStore } from '@/stores/plans';
+import { latestResultStore } from '@/stores/results';
+import { subscriptionStore } from '@/stores/subscription';
+import { HomeCards } from './HomeCards';
+
+/** It never reads `resultsStore`, which grows with every test. */
+export function Home(): ReactNode {
+  const now = useNow();
+  const subscription = useSynced(subscriptionStore);
+  const kits = useSynced(kitsStore);
+  const result = useSynced(latestResultStore);
+  const plans = useSynced(plansStore);
+  const hasPaymentAttempt = useCheckout(({ attempt }) => Boolean(attempt));
+
+  // Drawn as each arrived, the cards would change places under the customer's thumb.
+  if (subscription === undefined) return <Awaiting store={subscriptionStore} />;
+  if (kits === undefined) return <Awaiting store={kitsStore} />;
+  if (result === undefined) return <Awaiting store={latestResultStore} />;
+  if (plans === undefined) return <Awaiting store={plansStore} />;
+
+  return (
+    <>
+      <HomeCards
+        now={now}
+        subscription={subscription}
+        hasPaymentAttempt={hasPaymentAttempt}
+        kit={currentKit(kits)}
+        result={result}
+        plan={plans[0]}
+      />
+      <ContentPicks />
+    </>
+  );
+}
