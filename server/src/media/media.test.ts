@@ -31,6 +31,13 @@ test("a recording's length is read from its bytes", () => {
   expect(uploaded.seconds).toBe(60);
 });
 
+test('an MP3 is accepted and timed', async () => {
+  // One silent frame at 128 kbit/s, which lasts 26 milliseconds.
+  const frame = Buffer.concat([Buffer.from('fffb9064', 'hex')], 417);
+  const { body } = await upload(editor, 'audio', Buffer.concat(Array(380).fill(frame)));
+  expect(body).toEqual({ url: expect.stringMatching(/\.mp3$/), seconds: 10 });
+});
+
 test('a file comes back as it was uploaded', async () => {
   expect((await download()).bytes.equals(recording)).toBe(true);
 });
