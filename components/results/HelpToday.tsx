@@ -16,7 +16,7 @@ export function HelpToday(): ReactNode {
       <ListGroup>
         <ListRow
           icon="medkit-outline"
-          title="Contact your own GP"
+          title="Contact your GP"
           description="Find their number, and ask for an urgent appointment"
           onPress={() => openLink(FIND_A_GP)}
         />

@@ -7,8 +7,7 @@ import { Column } from '@/components/ui/Column';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/services/clock';
-import { formatDay } from '@/utils/dates';
+import { formatMonth } from '@/utils/dates';
 import { CHANGE_WORDING } from './changeWording';
 
 interface Props {
@@ -18,7 +17,6 @@ interface Props {
 }
 
 export function SinceLastTime({ previous, current, sex }: Props): ReactNode {
-  const now = useNow();
   const change = changeBetween(previous, current, sex);
   const wording = change && CHANGE_WORDING[change.kind];
 
@@ -28,7 +26,7 @@ export function SinceLastTime({ previous, current, sex }: Props): ReactNode {
       <Column gap="none" grow>
         {wording && <Text variant="smallStrong">{wording.label}</Text>}
         <Text variant="caption" color="muted">
-          Was {formatValueWithUnit(previous)} on {formatDay(previous.sampledAt, now)}
+          Was {formatValueWithUnit(previous)} in {formatMonth(previous.sampledAt)}
         </Text>
       </Column>
     </Row>

@@ -23,9 +23,7 @@ export function ChangeCard({ span, sex }: { span: Span; sex: Sex }): ReactNode {
 
   return (
     <FeatureCard label="Has it really changed?">
-      {recent && (
-        <Comparison markerCode={last.markerCode} change={recent} since="the test before" />
-      )}
+      {recent && <Comparison markerCode={last.markerCode} change={recent} since="last time" />}
       {overall && (
         <Comparison
           markerCode={last.markerCode}
