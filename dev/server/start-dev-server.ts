@@ -33,7 +33,7 @@ export async function startDevServer(
   await keepClockInDatabase(app, fakes.clock);
   await addSampleStaff(app.get(Database));
   await app.listen(PORT, '0.0.0.0');
-  await app.get(Jobs).start();
+  app.get(Jobs).start();
 
   return { world, stop: () => app.close().then(() => fakes.mailbox.close()) };
 }

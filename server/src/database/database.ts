@@ -18,6 +18,8 @@ export function createPool(config: PoolConfig, log: Log): Pool {
     // Finds out about a host that has gone without closing its connections, as in a failover.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // And PostgreSQL frees the locks of a server that has gone in the same way.
+    idle_in_transaction_session_timeout: 120_000,
     ...config,
   });
   // Without listeners a cut connection ends the process. The pool replaces it by itself.

@@ -58,7 +58,7 @@ test("a failed query's values stay out of the log", async () => {
 
 test('a worker takes a job without being asked', async () => {
   const { job, done } = recordingJob('in_background');
-  await jobs.start();
+  jobs.start();
   await job.add(db, ['a']);
   await expect.poll(() => done, { timeout: 20_000 }).toEqual(['a']);
 });

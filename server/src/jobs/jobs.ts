@@ -4,8 +4,6 @@ import { sql } from 'drizzle-orm';
 import {
   Logger,
   parseCronItems,
-  run,
-  type Runner,
   type RunnerOptions,
   runOnce,
   type TaskList,
@@ -14,6 +12,7 @@ import type { Pool } from 'pg';
 import { createPool, Database, type Executor } from '../database/database';
 import { Log, withoutQueryValues } from '../platform/log';
 import { Settings } from '../platform/settings';
+import { Worker } from './worker';
 
 const CONCURRENT_JOBS = 4;
 // With at most five minutes between tries, a job outlasts an outage of about a week.
@@ -35,7 +34,7 @@ export class Jobs {
   private readonly tasks: TaskList = {};
   private readonly sweeps = new Map<string, Job>();
   private readonly pool: Pool;
-  private runner?: Runner;
+  private worker?: Worker;
 
   constructor(
     settings: Settings,
@@ -72,17 +71,19 @@ export class Jobs {
   }
 
   /** Makes this instance a worker. */
-  async start(): Promise<void> {
+  start(): void {
     const schedule = [...this.sweeps.keys()].map((task) => ({
       task,
       match: '* * * * *',
       options: { backfillPeriod: 0, jobKey: `${task}:all` },
     }));
-    this.runner = await run({ ...this.options(), parsedCronItems: parseCronItems(schedule) });
+    const options = { ...this.options(), parsedCronItems: parseCronItems(schedule) };
+    this.worker = new Worker(options, this.pool, this.log);
+    this.worker.start();
   }
 
   async stop(): Promise<void> {
-    await this.runner?.stop();
+    await this.worker?.stop();
     await this.pool.end();
   }
 

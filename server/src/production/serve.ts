@@ -19,7 +19,7 @@ export async function serve({ only }: { only?: 'api' | 'worker' }): Promise<void
   });
   const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
-  if (only !== 'api') await app.get(Jobs).start();
+  if (only !== 'api') app.get(Jobs).start();
   if (only !== 'worker') await app.listen(configuration.port, configuration.host);
   log.info({ only, address: app.getHttpServer().address() }, 'Rowan has started');
 
