@@ -12,6 +12,7 @@ import { Clock } from '../platform/clock';
 import { Log } from '../platform/log';
 import { type Email, Mailer } from '../platform/mailer';
 import { Settings } from '../platform/settings';
+import { networkOf } from './caller-network';
 import { HourlyLimit } from './hourly-limit';
 import { type Audience, signInCodes } from './sign-in.tables';
 
@@ -54,7 +55,7 @@ export class SignInCodesService {
     callerIp: string,
   ): Promise<{ code: string; linkToken: string }> {
     const id = idOf(audience, email);
-    await this.byCaller.count(callerIp);
+    await this.byCaller.count(networkOf(callerIp));
     await this.byAddress.count(id);
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
