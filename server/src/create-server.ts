@@ -8,6 +8,7 @@ import { AppModule } from './app.module';
 import { createAdapter } from './http/adapter';
 import { ErrorFilter } from './http/error.filter';
 import { validationPipe } from './http/validation';
+import { serveOpenApi } from './openapi/serve-openapi';
 import { createLog } from './platform/log';
 import { PlatformModule } from './platform/platform.module';
 import type { Services } from './platform/services';
@@ -35,5 +36,6 @@ export async function createServer(
   adapter.getInstance().decorateRequest('caller', null);
   adapter.getInstance().addHook('onRequest', (request) => access.admit(request));
 
+  serveOpenApi(app);
   return app.useGlobalPipes(validationPipe).useGlobalFilters(new ErrorFilter());
 }

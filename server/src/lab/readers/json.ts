@@ -17,7 +17,7 @@ const observationSchema = z.strictObject({
   note: optional(paragraph(1000)),
 });
 
-const messageSchema = z.object({
+export const labMessageSchema = z.object({
   messageId: z.union([line(200, 'Give each message an ID of its own.'), z.int().transform(String)]),
   kitId: line(200, 'Give the kit ID from the label.'),
   status: optional(line(40)),
@@ -37,7 +37,7 @@ function toObservation(sent: z.infer<typeof observationSchema>): LabObservation 
 }
 
 export function readJson(body: unknown): LabMessage {
-  const { messageId, kitId, status, issuedAt, observations } = parseInput(messageSchema, body);
+  const { messageId, kitId, status, issuedAt, observations } = parseInput(labMessageSchema, body);
   const order = {
     ids: [kitId],
     patients: [],
