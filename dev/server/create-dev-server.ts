@@ -15,6 +15,8 @@ const DEV_SETTINGS: Omit<Settings, 'databaseUrl' | 'smtpUrl'> = {
   trustedProxies: [],
   // Every sample customer signs in from this one machine.
   codeRequestsPerCallerPerHour: 2_000,
+  // Moving the clock by years answers only when every job has run.
+  requestTimeoutSeconds: 900,
 };
 
 /** The real server with the fakes handed in and the dev routes added, not yet listening. */

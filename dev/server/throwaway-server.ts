@@ -28,19 +28,20 @@ export async function startThrowawayServer(
   const { url: databaseUrl, drop } = await createThrowawayDatabase();
   const fakes = await startFakes();
   const logLines: string[] = [];
-  const apps: NestFastifyApplication[] = [];
+  const apps = new Set<NestFastifyApplication>();
 
   async function addInstance(own: Partial<Settings> = {}): Promise<Instance> {
     const app = await createDevServer({ ...settings, ...own, databaseUrl }, fakes, {
       write: (line) => logLines.push(line),
     });
-    apps.push(app);
+    apps.add(app);
+    app.getHttpServer().once('close', () => apps.delete(app));
     await app.listen(0, '127.0.0.1');
     return { app, world: new World(await app.getUrl()) };
   }
 
   async function stop(): Promise<void> {
-    await Promise.all(apps.map((app) => app.close()));
+    await Promise.all([...apps].map((app) => app.close()));
     await fakes.mailbox.close();
     await drop();
   }

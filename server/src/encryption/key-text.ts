@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { EncryptionKey } from './vault';
 
 const SECRET_BYTES = 32;
-// Of 32 random bytes, fewer than this many differ about once in 10^27 keys.
+// A random key has about 30 distinct bytes, and in practice never fewer than this.
 const FEWEST_DISTINCT_BYTES = 10;
 
 const ID_RULE = "A key's id is a whole number from 1 to 255.";

@@ -25,4 +25,5 @@ function sealedPlacesIn(table: PgTable): SealedPlace[] {
 /** Read from the schema, so that a new column is rotated without anyone listing it. */
 export const SEALED_PLACES: SealedPlace[] = Object.values<unknown>(schema)
   .filter((exported) => is(exported, PgTable))
-  .flatMap(sealedPlacesIn);
+  .flatMap(sealedPlacesIn)
+  .sort((one, other) => one.name.localeCompare(other.name));

@@ -11,12 +11,19 @@ import { JSON_BODY_LIMIT, readBodies } from './bodies';
 import { sendError } from './error.filter';
 
 export function createAdapter(settings: Settings, log: FastifyBaseLogger): FastifyAdapter {
+  const requestTimeout = settings.requestTimeoutSeconds * 1000;
   const adapter = new FastifyAdapter({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: JSON_BODY_LIMIT,
+    requestTimeout,
+    connectionTimeout: requestTimeout,
+    // Node takes its limit for headers from this one, as the server is made.
+    http: { requestTimeout, connectionsCheckingInterval: 1000 },
+    // The database stays open until the last request has been answered.
+    return503OnClosing: false,
     frameworkErrors: (error: Error, _request: FastifyRequest, reply: FastifyReply) =>
       sendError(error, reply),
     skipMiddie: true,

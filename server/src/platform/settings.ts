@@ -13,4 +13,6 @@ export abstract class Settings {
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For is believed. */
   abstract readonly trustedProxies: string[];
   abstract readonly codeRequestsPerCallerPerHour: number;
+  /** How long a client may take to send a request, or leave its connection silent during one. */
+  abstract readonly requestTimeoutSeconds: number;
 }

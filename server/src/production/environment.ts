@@ -18,7 +18,7 @@ const serviceAccount = z.object({
 });
 
 export const environmentSchema = z.object({
-  DATABASE_URL: rules.address(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+  DATABASE_URL: rules.databaseAddress,
   PUBLIC_URL: rules.httpsOrigin,
   SMTP_URL: rules.address(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: rules.sender,
@@ -29,6 +29,7 @@ export const environmentSchema = z.object({
   HOST: z.union([z.ipv4(), z.ipv6()], 'Give an IP address.').default('0.0.0.0'),
   PORT: rules.wholeNumber(0, 65_535).default(3000),
   CODE_REQUESTS_PER_CALLER_PER_HOUR: rules.wholeNumber(1, 1_000_000).default(60),
+  REQUEST_TIMEOUT_SECONDS: rules.wholeNumber(1, 3_600).default(120),
 
   APNS_URL: rules.httpsOrigin.optional(),
   APNS_TEAM_ID: z.string().optional(),
@@ -84,6 +85,7 @@ export function readConfiguration(variables: NodeJS.ProcessEnv): Configuration {
       encryptionKeys: env.ENCRYPTION_KEYS,
       trustedProxies: env.TRUSTED_PROXIES,
       codeRequestsPerCallerPerHour: env.CODE_REQUESTS_PER_CALLER_PER_HOUR,
+      requestTimeoutSeconds: env.REQUEST_TIMEOUT_SECONDS,
     },
     pushKeys: {
       apns: allOrNone(env, 'APNS', {

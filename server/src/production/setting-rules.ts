@@ -19,6 +19,14 @@ export function wholeNumber(least: number, most: number): z.ZodCoercedNumber {
     .max(most);
 }
 
+export const databaseAddress = address(
+  /^postgres(ql)?$/,
+  'postgres://user:password@host/database',
+).refine(
+  (url) => !new URL(url).searchParams.has('application_name'),
+  "Leave out application_name: key rotation relies on the server's own.",
+);
+
 export const httpsOrigin = address(/^https$/, 'https://host')
   .transform((text) => new URL(text))
   .refine(({ href, origin }) => href === `${origin}/`, 'Leave out everything after the host.')
@@ -41,6 +49,7 @@ export const sender = z
 export const encryptionKeys = z
   .string()
   .transform(splitAtCommas)
+  .refine((keys) => keys.length > 0, 'Give at least one key.')
   .pipe(z.tuple([keySchema], keySchema))
   .refine((keys) => new Set(keys.map(({ id }) => id)).size === keys.length, {
     error: 'Two keys have the same id.',
