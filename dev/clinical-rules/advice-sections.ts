@@ -18,7 +18,7 @@ const actionList = (codes: string[]): string =>
 
 export const timeFrameSection = paragraphs(
   '## GP levels',
-  'A result takes the highest level among its advice. When that is soon or same day, slower advice loses its own appointment and retest sentences. Warnings about symptoms always stay.',
+  'A result takes the highest level among its advice. When that is soon or same day, slower advice loses its own appointment and retest sentences. Advice that needs no GP is left out when it is about a same-day value. Warnings about symptoms always stay.',
   table(
     ['Level', 'The customer reads'],
     REFERRALS.map((level) => [levelName(level), TIME_FRAMES[level]]),

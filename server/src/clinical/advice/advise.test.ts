@@ -28,6 +28,17 @@ describe('urgency', () => {
     });
   });
 
+  test.each([
+    ['vitamin_d', 420],
+    ['urea', 34],
+  ])('a same-day %s gets no everyday remark beside its urgent advice', (code, value) => {
+    const { advice } = guidanceFor({ [code]: value });
+
+    expect(advice.filter(({ markerCode }) => markerCode === code)).toMatchObject([
+      { text: expect.stringContaining('GP today') },
+    ]);
+  });
+
   test('losing eGFR to pregnancy does not make a high creatinine less urgent', () => {
     expect(guidanceFor({ creatinine: 195 }, { answers: { pregnant: true } }).referral).toBe(
       'same_day',

@@ -35,10 +35,18 @@ function thresholdFindings(facts: Facts, found: Finding[]): Finding[] {
   });
 }
 
+/** An everyday remark about a same-day value could talk someone out of getting help. */
+function playsDownUrgency({ rule, results }: Finding, facts: Facts): boolean {
+  const isEveryday = rule.gp === 'none' && !rule.warning;
+  return isEveryday && results.some((result) => escalationOf(result, facts.sex) === 'same_day');
+}
+
 /** Most urgent first. */
 export function findingsFor(facts: Facts): Finding[] {
   const fired = RULES.filter((rule) => rule.when.holds(facts));
-  const found = fired.map((rule) => ({ id: rule.id, rule, results: subjectsOf(rule, facts) }));
+  const found = fired
+    .map((rule) => ({ id: rule.id, rule, results: subjectsOf(rule, facts) }))
+    .filter((finding) => !playsDownUrgency(finding, facts));
   return [...found, ...thresholdFindings(facts, found)].sort(
     (one, other) => urgencyOf(other.rule.gp) - urgencyOf(one.rule.gp),
   );

@@ -1,4 +1,4 @@
-import { all, any, not, value } from '../conditions';
+import { all, any, normal, not, value } from '../conditions';
 import type { Rule } from '../rule';
 import { b12Doubtful, darkMonths } from '../terms';
 
@@ -28,7 +28,7 @@ export const VITAMINS_RULES: Rule[] = [
   },
   {
     id: 'R13',
-    when: all(value('vitamin_d', '>=', 50), darkMonths),
+    when: all(normal('vitamin_d'), darkMonths),
     about: ['vitamin_d'],
     says: 'Between October and March the UK sun is too weak for your skin to make much vitamin D, so levels tend to drift down.',
     gp: 'none',
