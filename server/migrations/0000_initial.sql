@@ -116,6 +116,7 @@ CREATE TABLE "kits" (
 	"awaiting_gp_at" timestamp (3) with time zone,
 	"released_at" timestamp (3) with time zone,
 	"lost_at" timestamp (3) with time zone,
+	"late_alert_at" timestamp (3) with time zone,
 	"replaces_kit_id" text,
 	"free_kit_number" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "kits_replacesKitId_unique" UNIQUE("replaces_kit_id")
@@ -286,6 +287,7 @@ CREATE TABLE "reviews" (
 	"result_set_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"revision" integer NOT NULL,
+	"sealed_removed_actions" "bytea",
 	"waiting_since" timestamp (3) with time zone,
 	"urgency" smallint,
 	"late_alert_at" timestamp (3) with time zone,

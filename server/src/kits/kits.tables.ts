@@ -51,6 +51,8 @@ export const kits = pgTable(
     awaitingGpAt: moment(),
     releasedAt: moment(),
     lostAt: moment(),
+    /** When operations were told that the lab is slow to answer. */
+    lateAlertAt: moment(),
     replacesKitId: text()
       .unique()
       .references((): AnyPgColumn => kits.id, { onDelete: 'cascade' }),

@@ -1,5 +1,13 @@
-import { collectKit, deliverKit, dispatchKit, newKit, postKit } from '@rowan/dev/harness/kits';
+import {
+  collectKit,
+  deliverKit,
+  dispatchKit,
+  newKit,
+  postKit,
+  receiveKit,
+} from '@rowan/dev/harness/kits';
 import { labAnswers } from '@rowan/dev/harness/lab';
+import { addStaff } from '@rowan/dev/harness/staff';
 import { describe, expect, test } from 'vitest';
 import { testServer } from '../../test/test-server';
 
@@ -71,4 +79,16 @@ test('the customer is told when their kit is marked lost', async () => {
 test('the list is closed to other staff', async () => {
   const editor = await world.as('editor');
   expect((await editor.send('GET', '/staff/kits/overdue')).status).toBe(403);
+});
+
+test.each([
+  [35, 0],
+  [37, 1],
+])('after %i hours with no answer from the lab, operations have %i email', async (hours, count) => {
+  await world.advanceClock({ days: 2 });
+  const { email } = await addStaff(world, 'operations');
+  await receiveKit(world, (await newKit(world)).kit);
+  await world.advanceClock({ hours });
+  await world.runJobs();
+  expect(await world.mailTo(email)).toHaveLength(count);
 });

@@ -34,7 +34,7 @@ export interface CaseFile {
   kit: KitRow;
   set: ResultSetRow;
   review: ReviewRow;
-  evidence: Evidence;
+  evidence: Evidence & { removedActions: string[] };
   /** The lab's answer before this one. */
   superseded: DraftMarkerResult[];
   /** What the customer can read now. */
@@ -71,12 +71,15 @@ export class CaseFilesService {
     }
 
     const [results = [], superseded = []] = await this.lastTwoAnswers(tx, resultSetId);
-    const { sealedShown } = review;
+    const { sealedShown, sealedRemovedActions } = review;
+    const removedActions = sealedRemovedActions
+      ? this.vault.open(reviews.sealedRemovedActions, resultSetId, sealedRemovedActions)
+      : [];
     return {
       kit,
       set,
       review,
-      evidence: await this.evidenceFor(tx, kit, set, results),
+      evidence: { ...(await this.evidenceFor(tx, kit, set, results)), removedActions },
       superseded,
       released: this.reportOf(set),
       shown: sealedShown && this.vault.open(reviews.sealedShown, resultSetId, sealedShown),

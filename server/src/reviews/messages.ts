@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Message } from '@rowan/core/notifications/notification';
+import type { Report } from '@rowan/core/results/result-set';
 
 // These go out by push and email, so they name no marker and no value.
 
@@ -10,6 +12,10 @@ const WORDING = {
   corrected: {
     title: 'Your results have been updated',
     body: 'The lab sent a correction, and a GP has reviewed it. Open Rowan to see what changed.',
+  },
+  revised: {
+    title: 'Your results have been updated',
+    body: 'The lab told us more about your test, and a GP has reviewed it. Open Rowan to read their comment.',
   },
   retest: {
     title: 'We need a new sample',
@@ -23,6 +29,19 @@ const WORDING = {
 
 export function resultNews(news: keyof typeof WORDING, resultSetId: string): Message {
   return { kind: 'result', ...WORDING[news], route: `/results/${resultSetId}` };
+}
+
+/** Null when a second release leaves the report as the customer has already read it. */
+export function releaseNews(
+  before: Report | null,
+  after: Report,
+  resultSetId: string,
+): Message | null {
+  if (!before) return resultNews('ready', resultSetId);
+  if (after.corrections.length > before.corrections.length) {
+    return resultNews('corrected', resultSetId);
+  }
+  return isDeepStrictEqual(before, after) ? null : resultNews('revised', resultSetId);
 }
 
 export const MISSED_CALL: Message = {

@@ -10,6 +10,7 @@ import { advise, type Guidance } from '../clinical/advice/advise';
 import { type AdviceInput, gatherFacts } from '../clinical/advice/facts';
 import { findingsFor } from '../clinical/advice/findings';
 import { buildKitResults, type Measurement } from '../clinical/kit-results';
+import { blocking } from './report';
 import type { Call } from './reviews.tables';
 
 /** What would be released if the GP changed nothing. */
@@ -37,13 +38,16 @@ function judgeAfresh({ results, profile, answers, sampledAt }: AdviceInput): Dra
   });
 }
 
-export function propose(evidence: AdviceInput, flags: FlagDecisions = {}): Proposal {
+export function propose(
+  evidence: AdviceInput & { removedActions?: string[] },
+  flags: FlagDecisions = {},
+): Proposal {
   const markers = judgeAfresh(evidence);
   const decided = { ...evidence, results: withFlags(markers, flags) };
   const sameDay = findingsFor(gatherFacts(decided))
     .filter(({ rule }) => rule.gp === 'same_day')
     .flatMap(({ results }) => results);
-  return { markers, guidance: advise(decided), sameDay };
+  return { markers, guidance: blocking(advise(decided), evidence.removedActions ?? []), sameDay };
 }
 
 export function digestOf({ markers, guidance }: Proposal): string {

@@ -5,13 +5,16 @@ import { and, desc, eq, inArray, isNotNull, isNull, lte } from 'drizzle-orm';
 import type { Caller } from '../access/allow';
 import { Database, type Transaction } from '../database/database';
 import { Jobs } from '../jobs/jobs';
+import { KitsService } from '../kits/kits.service';
 import { StaffAlertsService } from '../notifications/staff-alerts.service';
 import { Clock } from '../platform/clock';
+import { ProfileService } from '../profile/profile.service';
 import { resultSets } from '../results/results.tables';
 import { staff } from '../staff/staff.tables';
 import { isClaimLive } from './claims';
 import { toSummary } from './review-view';
 import { reviews } from './reviews.tables';
+import { RevisionsService } from './revisions.service';
 
 @Injectable()
 export class QueueService {
@@ -20,8 +23,21 @@ export class QueueService {
     private readonly clock: Clock,
     private readonly alerts: StaffAlertsService,
     jobs: Jobs,
+    kits: KitsService,
+    profiles: ProfileService,
+    revisions: RevisionsService,
   ) {
     jobs.everyMinute('alert_late_reviews', () => db.transaction((tx) => this.alertLate(tx)));
+
+    // A job, because a profile's save locks the customer's plans, and a release locks the kit first.
+    const reassess = jobs.define('reassess_reviews', (userId) =>
+      db.transaction(async (tx) => {
+        for (const { kitId } of await this.waitingKits(tx, userId)) {
+          await revisions.reassess(tx, await kits.lock(tx, kitId));
+        }
+      }),
+    );
+    profiles.onSave((tx, userId) => reassess.add(tx, [userId]));
   }
 
   /** The most urgent first, then those with least time left. */
@@ -45,6 +61,15 @@ export class QueueService {
         ? { gpName, isMine: review.claimedBy === gp.id, isStale: !isClaimLive(review, now) }
         : null,
     }));
+  }
+
+  private waitingKits(tx: Transaction, userId: string): Promise<{ kitId: string }[]> {
+    return tx
+      .select({ kitId: resultSets.kitId })
+      .from(reviews)
+      .innerJoin(resultSets, eq(resultSets.id, reviews.resultSetId))
+      .where(and(eq(reviews.userId, userId), isNotNull(reviews.waitingSince)))
+      .orderBy(resultSets.kitId);
   }
 
   private async alertLate(tx: Transaction): Promise<void> {

@@ -8,6 +8,7 @@ import type { Released } from '@rowan/core/reviews/review';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../access/allow';
 import { AuditService } from '../audit/audit.service';
+import { ACTIONS } from '../clinical/advice/actions';
 import type { Guidance } from '../clinical/advice/advise';
 import { Database, onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
@@ -20,7 +21,7 @@ import { resultSets } from '../results/results.tables';
 import { staff } from '../staff/staff.tables';
 import { type CaseFile, CaseFilesService } from './case-files.service';
 import { checkClaim, reviewChanged } from './claims';
-import { resultNews } from './messages';
+import { releaseNews } from './messages';
 import { digestOf, needsContact, propose } from './proposal';
 import { correctionsAfter, finalMarkers, isAllRejected, withEdits } from './report';
 import { OUT_OF_QUEUE, releasedGuidance, releases, reviews } from './reviews.tables';
@@ -72,11 +73,11 @@ export class ReleaseService {
       const report = await this.signedReport(tx, file, approved, gp, now);
       await this.publish(tx, file, report, gp, now);
       await this.keepPlanGuidance(tx, file, approved);
-      await tx.update(reviews).set(OUT_OF_QUEUE).where(eq(reviews.resultSetId, resultSetId));
+      await this.leaveQueue(tx, file, input);
       await this.kits.advance(tx, file.kit, 'gp', 'released', now);
       await this.planSafety.recheck(tx, userId, approved.referral);
-      const news = resultNews(file.released ? 'corrected' : 'ready', resultSetId);
-      await this.notifications.notify(tx, userId, news);
+      const news = releaseNews(file.released, report, resultSetId);
+      if (news) await this.notifications.notify(tx, userId, news);
       await this.audit.record(tx, gp, 'result_released', { userId });
       return { resultSetId, revision: input.revision, releasedAt: now.toISOString() };
     });
@@ -126,6 +127,19 @@ export class ReleaseService {
       at: now,
       sealedReport: this.vault.seal(releases.sealedReport, id, report),
     });
+  }
+
+  private async leaveQueue(
+    tx: Transaction,
+    { set, evidence }: CaseFile,
+    { removed }: ReleaseInput,
+  ): Promise<void> {
+    const codes = [...evidence.removedActions, ...removed.filter((id) => id in ACTIONS)];
+    const sealedRemovedActions = this.vault.seal(reviews.sealedRemovedActions, set.id, codes);
+    await tx
+      .update(reviews)
+      .set({ ...OUT_OF_QUEUE, sealedRemovedActions })
+      .where(eq(reviews.resultSetId, set.id));
   }
 
   private async keepPlanGuidance(

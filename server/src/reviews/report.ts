@@ -62,17 +62,23 @@ function checkEdits(guidance: Guidance, { editedAdvice, removed }: ReleaseInput)
 }
 
 /** An action that the GP removes becomes a block, so that no plan can bring it back. */
+export function blocking(guidance: Guidance, removedActions: string[]): Guidance {
+  return {
+    ...guidance,
+    actions: guidance.actions.filter(({ code }) => !removedActions.includes(code)),
+    blockedActions: [...guidance.blockedActions, ...removedActions],
+  };
+}
+
 export function withEdits(guidance: Guidance, edits: ReleaseInput): Guidance {
   checkEdits(guidance, edits);
   const isKept = (id: string): boolean => !edits.removed.includes(id);
   const removedActions = guidance.actions.map(({ code }) => code).filter((code) => !isKept(code));
   return {
-    ...guidance,
+    ...blocking(guidance, removedActions),
     advice: guidance.advice
       .filter(({ id }) => isKept(id))
       .map((item) => ({ ...item, text: edits.editedAdvice[item.id] ?? item.text })),
     insights: guidance.insights.filter(({ id }) => isKept(id)),
-    actions: guidance.actions.filter(({ code }) => isKept(code)),
-    blockedActions: [...guidance.blockedActions, ...removedActions],
   };
 }

@@ -45,6 +45,8 @@ export const reviews = pgTable(
     resultSetId: resultSet().primaryKey(),
     userId: owner().notNull(),
     revision: integer().notNull(),
+    /** The plan actions that GPs took out of its releases. A correction does not bring them back. */
+    sealedRemovedActions: sealed<string[]>(),
     /** Set while the result is in the queue, as are the columns below. */
     waitingSince: moment(),
     /** A place in REFERRALS. It is not sealed, because the queue is sorted by it. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { DraftMarkerResult } from '@rowan/core/results/marker-result';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { urgencyOf } from '../clinical/advice/time-frames';
 import { onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
@@ -29,8 +29,7 @@ export class RevisionsService {
   ) {}
 
   /** Takes the lab's whole answer for a locked kit. An answer that repeats the last does nothing. */
-  async submit(tx: Transaction, lockedKit: KitRow, markers: DraftMarkerResult[]): Promise<void> {
-    const kit = await this.kits.advance(tx, lockedKit, 'lab', 'received', this.clock.now());
+  async submit(tx: Transaction, kit: KitRow, markers: DraftMarkerResult[]): Promise<void> {
     const set = await this.resultSetOf(tx, kit);
     const [last = []] = await this.files.lastTwoAnswers(tx, set.id);
     if (markers.every((marker) => last.some((was) => isSameReading(was, marker)))) return;
@@ -43,26 +42,43 @@ export class RevisionsService {
     await this.joinQueue(tx, kit, set, review, markers);
   }
 
-  /** An offline phone can report a collection after the lab, and its answers can change the urgency. */
-  async reassess(tx: Transaction, kit: KitRow): Promise<void> {
-    if (!kit.collectedAt) return;
-    const [set] = await tx
-      .update(resultSets)
-      .set({ sampledAt: kit.collectedAt })
-      .where(and(eq(resultSets.kitId, kit.id), isNull(resultSets.releasedAt)))
-      .returning();
-    if (set?.status !== 'awaiting_gp') return;
+  /** Brings a released result back to the GPs, because the lab has said more about it. */
+  async reopen(tx: Transaction, kit: KitRow): Promise<void> {
+    if (await this.waitingReview(tx, kit)) return;
+    const set = await this.resultSetOf(tx, kit);
+    const [markers = []] = await this.files.lastTwoAnswers(tx, set.id);
+    await this.joinQueue(tx, kit, set, await this.addRevision(tx, set, markers), markers);
+  }
 
-    const review = await tx
-      .select()
-      .from(reviews)
-      .where(eq(reviews.resultSetId, set.id))
-      .then(onlyRow);
+  /** A profile edit, or a collection that an offline phone reports late, can change the urgency. */
+  async reassess(tx: Transaction, kit: KitRow): Promise<void> {
+    if (kit.collectedAt) {
+      await tx
+        .update(resultSets)
+        .set({ sampledAt: kit.collectedAt })
+        .where(and(eq(resultSets.kitId, kit.id), isNull(resultSets.releasedAt)));
+    }
+    const waiting = await this.waitingReview(tx, kit);
+    if (!waiting) return;
+
+    const { set, review } = waiting;
     const [markers = []] = await this.files.lastTwoAnswers(tx, set.id);
     const { guidance } = propose(await this.files.evidenceFor(tx, kit, set, markers));
     if (urgencyOf(guidance.referral) !== review.urgency) {
       await this.joinQueue(tx, kit, set, review, markers);
     }
+  }
+
+  private async waitingReview(
+    tx: Transaction,
+    kit: KitRow,
+  ): Promise<{ set: ResultSetRow; review: ReviewRow } | undefined> {
+    const [waiting] = await tx
+      .select({ set: resultSets, review: reviews })
+      .from(resultSets)
+      .innerJoin(reviews, eq(reviews.resultSetId, resultSets.id))
+      .where(and(eq(resultSets.kitId, kit.id), isNotNull(reviews.waitingSince)));
+    return waiting;
   }
 
   private async resultSetOf(tx: Transaction, kit: KitRow): Promise<ResultSetRow> {

@@ -129,3 +129,14 @@ test('values that follow a released withdrawal wait for a GP too', async () => {
   await releaseResult(world, kit);
   expect((await published()).status).toBe('ready');
 });
+
+test('an action that a GP removed does not come back with a correction', async () => {
+  const { customer, kit, resultSetId, claim, release } = await waitingReview(server, {
+    vitamin_d: 34,
+  });
+  await release({ revision: (await claim()).revision, removed: ['vitd_supp'] });
+  await labAnswers(world, kit, { vitamin_d: 36 });
+  await release({ revision: (await claim()).revision });
+  const plan = await customer.post('/plans', { sourceResultSetId: resultSetId, goal: 'energy' });
+  expect(plan.actions.map(({ code }) => code)).not.toContain('vitd_supp');
+});

@@ -1,3 +1,4 @@
+import { SAMPLE_PROFILE } from '@rowan/dev/harness/customers';
 import { labAnswers } from '@rowan/dev/harness/lab';
 import { addStaff } from '@rowan/dev/harness/staff';
 import { expect, test } from 'vitest';
@@ -64,4 +65,29 @@ test('a call cannot be recorded against a correction that the GP has not seen', 
   await labAnswers(world, kit, { alt: 640, hba1c: 112 });
   const reply = await gp.send('POST', `${path}/contact`, { revision, note: 'About the liver.' });
   expect(reply.body.code).toBe('review_changed');
+});
+
+test('a profile edit that makes a waiting result same-day alerts the GPs', async () => {
+  const dob = `${new Date().getFullYear() - 40}-01-01`;
+  const { customer } = await waitingReview(
+    server,
+    { creatinine: 195 },
+    { dob, sexAtBirth: 'male' },
+  );
+  await world.runJobs();
+  const { email } = await addStaff(world, 'gp');
+  await customer.put('/profile', { ...SAMPLE_PROFILE, dob, sexAtBirth: 'female' });
+  await world.runJobs();
+  expect(await world.mailTo(email)).toMatchObject([
+    { subject: expect.stringContaining('same-day') },
+  ]);
+});
+
+test('a profile edit moves a waiting correction up the queue', async () => {
+  const { customer, kit, claim, release, queued } = await waitingReview(server, { vitamin_d: 60 });
+  await release(await claim());
+  await labAnswers(world, kit, { vitamin_d: 70 });
+  await customer.put('/profile', { ...SAMPLE_PROFILE, alcoholUnitsWeek: 60 });
+  await world.runJobs();
+  expect((await queued()).urgency).toBe('soon');
 });
