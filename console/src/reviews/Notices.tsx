@@ -30,9 +30,9 @@ export function CorrectionNotice({ comment }: { comment: string }): ReactNode {
       role="note"
       color="info"
       icon={<IconHistory aria-hidden />}
-      title="The lab has corrected a released result"
+      title="The lab has corrected or added to a released result"
     >
-      Until you release this, the customer still sees the old values and this comment:
+      Until you release this, the customer still sees the earlier report and this comment:
       <Text inherit fs="italic" mt={4} style={{ whiteSpace: 'pre-line' }}>
         {comment}
       </Text>

@@ -1,17 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { londonDate } from '@rowan/core/calendar';
 import type { LabEvent, ShipperEvent } from '@rowan/core/kits/inputs';
 import type { KitStatus } from '@rowan/core/kits/status';
 import { whenOrdered } from '@rowan/core/kits/step-time';
-import { measuredCodes } from '@rowan/core/markers/selection';
-import { ageOn } from '@rowan/core/profile/age';
-import type { RejectReason } from '@rowan/core/results/marker-result';
-import { buildKitResults } from '../clinical/kit-results';
 import { Database, type Transaction } from '../database/database';
 import { conflict } from '../http/api-error';
+import { IntakeService } from '../lab/intake.service';
 import { Clock } from '../platform/clock';
-import { ProfileService } from '../profile/profile.service';
-import { RevisionsService } from '../reviews/revisions.service';
 import { checkedTime } from './checked-time';
 import { KitsService } from './kits.service';
 import type { KitRow } from './kits.tables';
@@ -33,8 +27,7 @@ export class KitEventsService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly kits: KitsService,
-    private readonly profiles: ProfileService,
-    private readonly revisions: RevisionsService,
+    private readonly intake: IntakeService,
   ) {}
 
   fromShipper(event: ShipperEvent): Promise<EventReceipt> {
@@ -45,15 +38,20 @@ export class KitEventsService {
     });
   }
 
-  fromLab(event: LabEvent): Promise<EventReceipt> {
+  fromLab(labId: string, event: LabEvent): Promise<EventReceipt> {
     return this.db.transaction(async (tx) => {
       const kit = await this.kits.lock(tx, event.kitId);
-      return receiptFor(await this.applyLabEvent(tx, kit, event));
+      return receiptFor(await this.applyLabEvent(tx, labId, kit, event));
     });
   }
 
   /** The last two statuses are set only along with a result set, so that no kit is left without. */
-  private async applyLabEvent(tx: Transaction, kit: KitRow, event: LabEvent): Promise<KitRow> {
+  private async applyLabEvent(
+    tx: Transaction,
+    labId: string,
+    kit: KitRow,
+    event: LabEvent,
+  ): Promise<KitRow> {
     const at = this.timeOf(event, kit);
     switch (event.status) {
       case 'received':
@@ -62,7 +60,7 @@ export class KitEventsService {
       case 'rejected':
         if (kit.rejectedAt) return kit;
         if (kit.awaitingGpAt) throw conflict('has_results', SEND_CORRECTION);
-        return this.reject(tx, kit, event.rejectReason ?? 'unsuitable', at);
+        return this.reject(tx, labId, await this.kits.receivedBy(tx, kit, at), event);
       case 'awaiting_gp':
         if (!kit.awaitingGpAt) throw conflict('results_needed', SEND_VALUES);
         return kit;
@@ -76,21 +74,12 @@ export class KitEventsService {
 
   private async reject(
     tx: Transaction,
+    labId: string,
     kit: KitRow,
-    rejectReason: RejectReason,
-    at: Date,
+    { rejectReason = 'unsuitable' }: LabEvent,
   ): Promise<KitRow> {
-    const { sexAtBirth, dob } = await this.profiles.get(kit.userId, tx);
-    const markerCodes = this.kits.markerCodesOf(kit);
-    const markers = buildKitResults({
-      markerCodes,
-      measurements: measuredCodes(markerCodes).map((markerCode) => ({ markerCode, rejectReason })),
-      sex: sexAtBirth,
-      age: ageOn(dob, londonDate(at)),
-      answers: this.kits.answersOf(kit),
-    });
-    const received = await this.kits.advance(tx, kit, 'lab', 'received', at);
-    await this.revisions.submit(tx, received, markers);
+    const [cause] = (await this.intake.rejectKit(tx, labId, kit, rejectReason)).causes;
+    if (cause) throw conflict(cause.kind, cause.message);
     return this.kits.lock(tx, kit.id);
   }
 }

@@ -1,5 +1,5 @@
 import { deliverKit, newKit, receiveKit } from '@rowan/dev/harness/kits';
-import { labAnswers } from '@rowan/dev/harness/lab';
+import { labAnswers, labMessage } from '@rowan/dev/harness/lab';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { testServer } from '../../test/test-server';
@@ -119,4 +119,26 @@ test('a bare rejection cannot withdraw values', async () => {
   const { kit } = await newKit(world);
   await labAnswers(world, kit);
   expect((await report('lab', kit, 'rejected')).body.code).toBe('has_results');
+});
+
+test('a value sent before a rejection stays rejected when the lab tests the rest after all', async () => {
+  const { customer, kit } = await newKit(world, { markerCodes: ['hba1c', 'vitamin_d'] });
+  const [lab, gp] = await Promise.all([world.as('lab'), world.as('gp')]);
+  await lab.post('/lab/results', labMessage({ ...kit, markerCodes: ['hba1c'] }));
+  await report('lab', kit, 'rejected', { rejectReason: 'mislabelled' });
+  await lab.post('/lab/results', labMessage({ ...kit, markerCodes: ['vitamin_d'] }));
+  const { resultSetId } = await customer.get(`/kits/${kit.id}`);
+  expect((await gp.post(`/staff/reviews/${resultSetId}/claim`)).markers).toMatchObject([
+    { markerCode: 'vitamin_d', flag: 'normal' },
+    { markerCode: 'hba1c', rejectReason: 'mislabelled' },
+  ]);
+});
+
+test('values do not restart the 48 hours of a kit that was only marked as validating', async () => {
+  const { customer, kit } = await newKit(world);
+  await report('lab', kit, 'validating');
+  await world.advanceClock({ hours: 30 });
+  await labAnswers(world, kit);
+  const { receivedAt, validatingAt } = await customer.get(`/kits/${kit.id}`);
+  expect(receivedAt).toBe(validatingAt);
 });

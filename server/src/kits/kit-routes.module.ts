@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuditModule } from '../audit/audit.module';
+import { LabModule } from '../lab/lab.module';
 import { NotificationsModule } from '../notifications/notifications.module';
-import { ProfileModule } from '../profile/profile.module';
 import { ReviewsModule } from '../reviews/reviews.module';
 import { KitEventsService } from './kit-events.service';
 import { KitsController } from './kits.controller';
@@ -13,9 +13,9 @@ import { SamplesService } from './samples.service';
 import { ShipmentsService } from './shipments.service';
 import { StaffKitsController } from './staff-kits.controller';
 
-/** Apart from KitsModule because these routes call on reviews, which themselves build on kits. */
+/** Apart from KitsModule because these routes call on labs and reviews, which build on kits. */
 @Module({
-  imports: [KitsModule, NotificationsModule, AuditModule, ProfileModule, ReviewsModule],
+  imports: [KitsModule, NotificationsModule, AuditModule, LabModule, ReviewsModule],
   controllers: [KitsController, PartnerKitsController, StaffKitsController],
   providers: [
     SamplesService,

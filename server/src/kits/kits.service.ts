@@ -9,7 +9,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { cancelBookingsOf } from '../clinics/booking-rows';
 import { onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
-import { conflict, invalidField, notFound } from '../http/api-error';
+import { type ApiError, conflict, invalidField, notFound } from '../http/api-error';
 import { NotificationsService } from '../notifications/notifications.service';
 import { Clock } from '../platform/clock';
 import { stepMessage } from './kit-messages';
@@ -22,6 +22,8 @@ interface NewKit extends Pick<
   markerCodes: string[];
   address: Address;
 }
+
+export const kitCancelled = (): ApiError => conflict('kit_cancelled', 'This kit was cancelled.');
 
 /** Every change to a kit goes through here, inside the caller's transaction. */
 @Injectable()
@@ -73,7 +75,7 @@ export class KitsService {
     at: Date,
   ): Promise<KitRow> {
     if (!maySet(role, step)) throw invalidField('status', 'That status is not yours to set.');
-    if (kit.status === 'cancelled') throw conflict('kit_cancelled', 'This kit was cancelled.');
+    if (kit.status === 'cancelled') throw kitCancelled();
     const time = KIT_STEPS[step].at;
     if (kit[time]) return kit;
     if (hasReached(kit.status, step)) return this.update(tx, kit, { [time]: at });
@@ -81,6 +83,11 @@ export class KitsService {
     const message = stepMessage(kit, step);
     if (message) await this.notifications.notify(tx, kit.userId, message);
     return this.update(tx, kit, { [time]: at, status: step, lostAt: null });
+  }
+
+  /** For a lab that answers without having said when the sample came. */
+  receivedBy(tx: Transaction, kit: KitRow, latest: Date): Promise<KitRow> {
+    return this.advance(tx, kit, 'lab', 'received', kit.validatingAt ?? latest);
   }
 
   /** The first answers stand, as a GP may already have read them. */

@@ -7,7 +7,7 @@ import {
   type ShipperEvent,
   shipperEventSchema,
 } from '@rowan/core/kits/inputs';
-import { Allow } from '../access/allow';
+import { Allow, type Caller, Who } from '../access/allow';
 import { type EventReceipt, KitEventsService } from './kit-events.service';
 import { type Shipment, ShipmentsService } from './shipments.service';
 
@@ -36,7 +36,10 @@ export class PartnerKitsController {
   @Post('lab/events')
   @HttpCode(200)
   @Allow('lab')
-  recordLabEvent(@Body({ schema: labEventSchema }) event: LabEvent): Promise<EventReceipt> {
-    return this.events.fromLab(event);
+  recordLabEvent(
+    @Who() lab: Caller,
+    @Body({ schema: labEventSchema }) event: LabEvent,
+  ): Promise<EventReceipt> {
+    return this.events.fromLab(lab.id, event);
   }
 }

@@ -68,7 +68,7 @@ function damaged(text: string) {
 function appliedValues(body: string, type: string) {
   try {
     return readBody(toLabBody(Buffer.from(body), type))
-      .flatMap((message) => splitByKit({ ...message, receivedAt: '', place: 0 }, KIT_IDS))
+      .flatMap((message) => splitByKit({ ...message, receivedAt: '' }, KIT_IDS))
       .flatMap((part) => {
         const { answers } = judge(part, { id: 'lab', codeMap: new Map() }, part.kitId ? KIT : null);
         return Object.values(answers).map((answer) => ({ kitId: part.kitId!, ...answer!.outcome }));

@@ -119,6 +119,13 @@ describe('with several people in one request', () => {
     expect(await one.lab.openMessages()).toMatchObject([{ causes: [{ kind: 'several_kits' }] }]);
   });
 
+  test('an order that names two kits is kept no longer than one that names none', async () => {
+    const [one, other] = await twoKits();
+    await one.lab.send(hl7(obr(one.kit.id), vitaminD(60), segment('SPM', { 2: other.kit.id })));
+    await world.advanceClock({ days: 29 });
+    expect(await one.lab.openMessages()).toEqual([]);
+  });
+
   test('one kit named for two patients is held', async () => {
     const { kit, lab } = await kitAtLab(world, ['vitamin_d', 'total_cholesterol']);
     await lab.send(

@@ -38,9 +38,7 @@ export class LabRecordsService {
     const kitIds = new Map([...possible].filter(([, id]) => existing.has(id)));
 
     const receivedAt = this.clock.now().toISOString();
-    const parts = messages.map((message, place) =>
-      splitByKit({ ...message, receivedAt, place }, kitIds),
-    );
+    const parts = messages.map((message) => splitByKit({ ...message, receivedAt }, kitIds));
     if (parts.flat().length > MOST_MESSAGES) {
       throw invalidField('body', `Send results for no more than ${MOST_MESSAGES} kits at a time.`);
     }

@@ -11,6 +11,8 @@ import { LabRecordsService } from './lab-records.service';
 import { LabRepliesService } from './lab-replies.service';
 import { LabController } from './lab.controller';
 import { MessageRunnerService } from './message-runner.service';
+import { RequestsController } from './requests.controller';
+import { RequestsService } from './requests.service';
 import { CodeMapsController } from './staff/code-maps.controller';
 import { CodeMapsService } from './staff/code-maps.service';
 import { HeldMessagesController } from './staff/held-messages.controller';
@@ -21,7 +23,13 @@ import { UrgentValuesService } from './staff/urgent-values.service';
 
 @Module({
   imports: [AuditModule, KitsModule, NotificationsModule, ProfileModule, ReviewsModule],
-  controllers: [LabController, CodeMapsController, HeldMessagesController, UrgentValuesController],
+  controllers: [
+    LabController,
+    RequestsController,
+    CodeMapsController,
+    HeldMessagesController,
+    UrgentValuesController,
+  ],
   providers: [
     CodeMapsService,
     FeedCheckService,
@@ -31,8 +39,10 @@ import { UrgentValuesService } from './staff/urgent-values.service';
     LabRecordsService,
     LabRepliesService,
     MessageRunnerService,
+    RequestsService,
     StoredMessagesService,
     UrgentValuesService,
   ],
+  exports: [IntakeService],
 })
 export class LabModule {}

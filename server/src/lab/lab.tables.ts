@@ -23,7 +23,7 @@ const lab = () =>
     .notNull()
     .references(() => partners.id);
 
-/** One row for each kit that a message is about. A message that names no kit has no owner. */
+/** One row for each kit that a message is about. If it is unclear whose it is, it has no owner. */
 export const labMessages = pgTable(
   'lab_messages',
   {

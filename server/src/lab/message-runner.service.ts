@@ -9,10 +9,17 @@ import { KitsService } from '../kits/kits.service';
 import type { KitRow } from '../kits/kits.tables';
 import { Clock } from '../platform/clock';
 import { RevisionsService } from '../reviews/revisions.service';
+import { labNotesOn } from './lab-notes';
 import { LabRecordsService } from './lab-records.service';
 import { labAnswers, labMessages, type Summary } from './lab.tables';
 import type { KitMessage } from './rules/by-kit';
-import { type Donor, notesForGp, sameDayOutsideReview, toMeasurements } from './rules/for-gp';
+import {
+  type Donor,
+  hasNewsForGp,
+  notesForGp,
+  sameDayOutsideReview,
+  toMeasurements,
+} from './rules/for-gp';
 import { judge, type Lab, type Verdict } from './rules/judge';
 
 interface Run {
@@ -42,6 +49,10 @@ export class MessageRunnerService {
     if (kit && donor && verdict.status !== 'held' && !isRepeat) {
       await this.apply(tx, kit, donor, verdict);
     }
+    if (kit?.status === 'released') {
+      const { notes } = await labNotesOn(tx, this.vault, kit.id);
+      if (hasNewsForGp(message, verdict, notes)) await this.revisions.reopen(tx, kit);
+    }
 
     const reviewed = state && verdict.status === 'applied' ? reportedCodes(state.ordered) : [];
     const sameDay = sameDayOutsideReview(verdict.findings, reviewed, donor);
@@ -49,7 +60,7 @@ export class MessageRunnerService {
       messageId: message.messageId?.slice(0, LONGEST_REFERENCE) ?? null,
       orderId: message.orders[0]?.ids[0]?.slice(0, LONGEST_REFERENCE) ?? null,
       causes: verdict.causes,
-      notesForGp: notesForGp(verdict),
+      notesForGp: notesForGp(message, verdict),
       sameDay,
     };
     return { status: verdict.status, isSameDay: sameDay.length > 0, summary };
@@ -71,7 +82,7 @@ export class MessageRunnerService {
       .update(labMessages)
       .set({ status: 'applied' })
       .where(and(eq(labMessages.kitId, kit.id), eq(labMessages.status, 'waiting')));
-    const received = await this.kits.advance(tx, kit, 'lab', 'received', this.clock.now());
+    const received = await this.kits.receivedBy(tx, kit, this.clock.now());
     if (status === 'waiting') return;
 
     const markerCodes = this.kits.markerCodesOf(kit);

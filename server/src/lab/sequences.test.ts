@@ -90,11 +90,37 @@ describe('a correction', () => {
     expect(await draft()).toEqual({ vitamin_d: 20 });
   });
 
-  test('in JSON is not undone by the old value under a new ID', async () => {
+  test('in JSON may go back to the first value under a new ID', async () => {
     const { kit, lab, draft } = await kitAtLab(world);
     for (const vitamin_d of [60, 20, 60]) await lab.send(labMessage(kit, { vitamin_d }));
+    expect(await draft()).toEqual({ vitamin_d: 60 });
+  });
+
+  test('in JSON is not undone by a resend of the first message', async () => {
+    const { kit, lab, draft } = await kitAtLab(world);
+    const [first, second] = [60, 20].map((vitamin_d) => labMessage(kit, { vitamin_d }));
+    for (const message of [first, second, first]) await lab.send(message);
     expect(await draft()).toEqual({ vitamin_d: 20 });
   });
+
+  test('that was marked is not undone by the old value, unmarked, under a new ID', async () => {
+    const { kit, lab, draft } = await kitAtLab(world);
+    for (const vitamin_d of [60, { value: 20, status: 'corrected' }, 60]) {
+      await lab.send(labMessage(kit, { vitamin_d }));
+    }
+    expect(await draft()).toEqual({ vitamin_d: 20 });
+  });
+
+  test.each([20, { value: 20, status: 'corrected' }])(
+    'to %j counts on a server whose clock is behind',
+    async (vitamin_d) => {
+      const { kit, lab, draft } = await kitAtLab(world);
+      await lab.send(labMessage(kit, { vitamin_d: 60 }));
+      await world.advanceClock({ minutes: -10 });
+      await lab.send(labMessage(kit, { vitamin_d }));
+      expect(await draft()).toEqual({ vitamin_d: 20 });
+    },
+  );
 
   test('in FHIR may be marked on the report alone', async () => {
     const { kit, lab, draft } = await kitAtLab(world, ['total_cholesterol']);

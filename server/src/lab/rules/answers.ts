@@ -1,17 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant } from '@rowan/core/calendar';
 import type { Outcome } from '@rowan/core/lab/intake';
-import type { Arrival } from './by-kit';
 import type { Standing } from './standing';
 
 /** What one message says of one marker. */
-export interface Claim extends Arrival {
+export interface Claim {
   outcome: Outcome;
   standing: Standing;
   labId: string;
   messageId: string | null;
   reportStatus: string | null;
   issuedAt: Instant | null;
+  receivedAt: Instant;
 }
 
 /** The claim that stands for a marker, and the outcomes that it took the place of. */
@@ -31,8 +31,7 @@ function wasIssuedBefore(one: Claim, other: Claim): boolean {
 /** By the lab's times or, failing those, by arrival: a held message may be run days after it came. */
 function cameFirst(claim: Claim, answer: Answer): boolean {
   if (wasIssuedBefore(answer, claim)) return false;
-  const arrival = claim.receivedAt.localeCompare(answer.receivedAt) || claim.place - answer.place;
-  return wasIssuedBefore(claim, answer) || arrival < 0;
+  return wasIssuedBefore(claim, answer) || claim.receivedAt < answer.receivedAt;
 }
 
 /** A FHIR report keeps its ID from one version to the next. */
@@ -49,6 +48,11 @@ function isDeliberate({ standing }: Claim): boolean {
   return standing === 'corrected' || standing === 'withdrawn';
 }
 
+/** JSON with no status, where a new message ID is the only mark of a correction. */
+function isPlain({ standing, reportStatus }: Claim): boolean {
+  return standing === 'latest' && reportStatus === null;
+}
+
 /** Labs stamp a correction with its original's time, so time only orders two changes. */
 function ruleOnCorrection(claim: Claim, answer: Answer): Ruling {
   const mayBeChange =
@@ -63,8 +67,10 @@ function ruleOn(claim: Claim, answer: Answer): Ruling {
   const hasValue = 'value' in answer.outcome;
   if (claim.labId !== answer.labId && hasValue) return 'other_lab';
   if (isDeliberate(claim)) return ruleOnCorrection(claim, answer);
-  if (wasReplaced(claim, answer))
+  const mayGoBack = hasValue && isPlain(claim) && isPlain(answer);
+  if (wasReplaced(claim, answer) && !mayGoBack) {
     return claim.standing === 'latest' ? 'unmarked_change' : 'is_stale';
+  }
 
   // A correction can overtake the message that it corrects.
   const wasOvertaken = isDeliberate(answer) && answer.replaced.length === 0;

@@ -2,14 +2,12 @@ import type { Instant } from '@rowan/core/calendar';
 import { kitIdSchema } from '@rowan/core/kits/kit-id';
 import type { LabMessage, LabOrder } from '../readers/message';
 
-export interface Arrival {
+interface ReceivedMessage extends LabMessage {
   receivedAt: Instant;
-  /** Its place in the request, which orders the messages of a batch. */
-  place: number;
 }
 
 /** What one message says about one kit. It is applied whole, or held whole. */
-export interface KitMessage extends LabMessage, Arrival {
+export interface KitMessage extends ReceivedMessage {
   kitId: string | null;
   namesSeveralKits: boolean;
 }
@@ -28,10 +26,7 @@ export function possibleKitIds(messages: LabMessage[]): Map<string, string> {
 }
 
 /** `kitIds` leads from a number as the lab wrote it to a kit that exists. */
-export function splitByKit(
-  message: LabMessage & Arrival,
-  kitIds: Map<string, string>,
-): KitMessage[] {
+export function splitByKit(message: ReceivedMessage, kitIds: Map<string, string>): KitMessage[] {
   const kitsOf = (order: LabOrder): Set<string> =>
     new Set(idsOf(order).flatMap((id) => kitIds.get(id) ?? []));
 

@@ -4,7 +4,7 @@ import { getMarker, isCalculated } from '@rowan/core/markers/catalogue';
 import type { Reading } from '@rowan/core/markers/flag';
 import { escalationOf } from '../../clinical/escalation';
 import { buildKitResults, type KitSample, type Measurement } from '../../clinical/kit-results';
-import { joinNotes, present } from '../readers/message';
+import { joinNotes, type LabMessage, present } from '../readers/message';
 import type { Answers } from './answers';
 import { type Finding, isProse } from './interpret';
 import type { Verdict } from './judge';
@@ -17,14 +17,16 @@ function whyUnused({ markerCode, observation, use }: Finding): string {
   return markerCode && isCalculated(markerCode) ? 'the lab’s own calculation' : 'not ordered';
 }
 
+function isStale({ use, markerCode, outcome }: Finding, answers: Answers): boolean {
+  return use === 'result' && !isDeepStrictEqual(outcome, answers[markerCode ?? '']?.outcome);
+}
+
 function noteOn(finding: Finding, answers: Answers): string | null {
-  const { markerCode, observation, outcome, standing, use } = finding;
+  const { markerCode, observation, standing, use } = finding;
   const { name, code, comparator, value, unit, rejectReason, note } = observation;
   const label = markerCode ? getMarker(markerCode).name : (name ?? code ?? 'Lab').trim();
   if (use === 'preliminary') return null;
-  const isStale =
-    use === 'result' && !isDeepStrictEqual(outcome, answers[markerCode ?? '']?.outcome);
-  if (use !== 'note_for_gp' && !isStale) return note && `${label}: ${note}`;
+  if (use !== 'note_for_gp' && !isStale(finding, answers)) return note && `${label}: ${note}`;
 
   const caveat = standing === 'preliminary' || standing === 'withdrawn' ? `, ${standing}` : '';
   const reading = `${comparator ?? ''}${value ?? 'no value'}`;
@@ -38,9 +40,21 @@ function noteOn(finding: Finding, answers: Answers): string | null {
 }
 
 /** All that the lab said besides the ordered values: comments, extra tests, its own calculations. */
-export function notesForGp({ status, findings, answers }: Verdict): string[] {
+export function notesForGp(
+  { orders }: LabMessage,
+  { status, findings, answers }: Verdict,
+): string[] {
   if (status === 'held') return [];
-  return present(findings.flatMap((finding) => [finding.order.note, noteOn(finding, answers)]));
+  return present([
+    ...orders.map(({ note }) => note),
+    ...findings.map((finding) => noteOn(finding, answers)),
+  ]);
+}
+
+/** Whether it adds to the `known` notes. A value that has already been replaced is no news. */
+export function hasNewsForGp(message: LabMessage, verdict: Verdict, known: string[]): boolean {
+  const findings = verdict.findings.filter((finding) => !isStale(finding, verdict.answers));
+  return notesForGp(message, { ...verdict, findings }).some((note) => !known.includes(note));
 }
 
 export function toMeasurements(answers: Answers): Measurement[] {

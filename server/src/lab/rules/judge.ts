@@ -53,9 +53,10 @@ function identityCauses(message: KitMessage, kit: KitState | null): Cause[] {
   return kit.isCancelled ? [cause('cancelled_kit')] : [];
 }
 
-function saysNothing(order: LabOrder): boolean {
+function saysNothing(order: LabOrder, kit: KitState | null): boolean {
   const isUnderWay = orderStanding(order.status) === 'preliminary';
-  return order.observations.length === 0 && !isUnderWay && !isCalledOff(order);
+  const isAddendum = kit?.isAnswered && order.note !== '';
+  return order.observations.length === 0 && !isUnderWay && !isAddendum && !isCalledOff(order);
 }
 
 function waitingCauses(kit: KitState, answers: Answers, statements: Statement[]): Cause[] {
@@ -74,14 +75,14 @@ export function judge(message: KitMessage, lab: Lab, kit: KitState | null): Verd
   const findings = findingsOf(message, lab, kit);
   const rejections = kit ? readOrderRejections(message.orders, findings, lab.codeMap, kit) : [];
   const statements = [...statementsOf(findings), ...rejections.filter((each) => 'outcome' in each)];
-  const { messageId, receivedAt, place } = message;
-  const sender = { labId: lab.id, messageId, receivedAt, place };
+  const { messageId, receivedAt } = message;
+  const sender = { labId: lab.id, messageId, receivedAt };
   const applied = applyStatements(statements, sender, before);
 
   const holds = distinctCauses([
     ...identityCauses(message, kit),
     ...message.damage.map((damage) => cause('damaged_message', damage)),
-    ...(message.orders.every(saysNothing) ? [cause('no_results')] : []),
+    ...(message.orders.every((order) => saysNothing(order, kit)) ? [cause('no_results')] : []),
     ...findings.flatMap((finding) => finding.cause ?? []),
     ...rejections.filter((each) => 'kind' in each),
     ...unexplainedRejections(message.orders, statements),

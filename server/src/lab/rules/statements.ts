@@ -14,7 +14,7 @@ export interface Statement {
   order: LabOrder;
 }
 
-type Sender = Pick<Claim, 'labId' | 'messageId' | 'receivedAt' | 'place'>;
+type Sender = Pick<Claim, 'labId' | 'messageId' | 'receivedAt'>;
 
 export function statementsOf(findings: Finding[]): Statement[] {
   return findings.flatMap(({ use, markerCode, outcome, standing, order }) =>
