@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { newCustomer } from '@/dev/harness/customers';
 import { addHistory } from '@/dev/harness/history';
 import { orderKit, setPayments } from '@/dev/harness/orders';
+import { releasedResult } from '@/dev/harness/reviews';
 import { goOffline, openApp, relaunchApp, returnToApp } from '../support/app';
 import asyncStorage from '../support/fakes/asyncStorage';
 import { press } from '../support/gestures';
@@ -26,6 +27,21 @@ test('“Retry now” pays for a declined renewal, and the next test takes its p
   await press('Retry now');
   expect(await screen.findByText('£48 on Mon 15 Mar')).toBeVisible();
   expect(screen.queryByText('Retry now')).toBeNull();
+});
+
+test('a same-day result has no everyday reading beside it', async () => {
+  const customer = await newCustomer(world);
+  await releasedResult(customer, { vitamin_d: 420 });
+  await openApp(customer);
+  await screen.findByText('Please speak to a doctor today.');
+  expect(screen.queryByText('Picked for you')).toBeNull();
+});
+
+test('a clinic kit with no visit offers to book one', async () => {
+  const customer = await newCustomer(world);
+  await orderKit(customer, { collection: 'clinic' });
+  await openApp(customer);
+  expect(await screen.findByRole('button', { name: 'Book a clinic visit' })).toBeVisible();
 });
 
 test("today's actions can be ticked on Home", async () => {

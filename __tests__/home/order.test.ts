@@ -83,8 +83,12 @@ test.each([
 });
 
 test('each card appears once, however many reasons it has', () => {
-  const facts = { result: result(1, { referral: 'same_day' }), kit: kit('delivered') };
+  const facts = { result: result(1, { referral: 'soon' }), kit: kit('delivered') };
   expect(cardsFor(facts)).toEqual(['result', 'kit', 'today', 'glance']);
+});
+
+test('no action is urged beside a same-day result', () => {
+  expect(cardsFor({ result: result(0, { referral: 'same_day' }) })).not.toContain('today');
 });
 
 test('a finished kit and the actions of a paused plan are left out', () => {

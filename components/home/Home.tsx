@@ -36,7 +36,8 @@ export function Home(): ReactNode {
         result={result}
         plan={plans[0]}
       />
-      <ContentPicks />
+      {/* Everyday reading beside an urgent value could talk someone out of getting help. */}
+      {result?.referral !== 'same_day' && <ContentPicks />}
     </>
   );
 }

@@ -1,8 +1,6 @@
 import { toCalendarDate } from '@rowan/core/calendar';
 import { Fragment, type ReactNode } from 'react';
 import { UnfinishedOrderCard } from '@/components/checkout/UnfinishedOrderCard';
-import { BookingCard } from '@/components/clinics/BookingCard';
-import { KitCard } from '@/components/kits/KitCard';
 import { ActionsCard } from '@/components/plans/ActionsCard';
 import { recentlyRemoved } from '@/components/plans/recentlyRemoved';
 import { RemovedNotice } from '@/components/plans/RemovedNotice';
@@ -10,6 +8,7 @@ import { LatestResultCard } from '@/components/results/LatestResultCard';
 import { PaymentFailedCard } from '@/components/subscription/PaymentFailedCard';
 import { CardPair } from '@/components/ui/CardPair';
 import { FirstTest } from './FirstTest';
+import { KitCards } from './KitCards';
 import { NextTest } from './NextTest';
 import { type HomeCard, type HomeFacts, orderCards } from './order';
 import { PlanGlance } from './PlanGlance';
@@ -29,14 +28,7 @@ function draw(card: HomeCard, facts: HomeFacts, leads: boolean): ReactNode {
     case 'removed':
       return <RemovedNotice actions={recentlyRemoved(plan, toCalendarDate(now))} />;
     case 'kit':
-      return (
-        kit && (
-          <>
-            <KitCard kit={kit} tone={tone} />
-            <BookingCard kit={kit} />
-          </>
-        )
-      );
+      return kit && <KitCards kit={kit} leads={leads} />;
     case 'today': {
       const hasDaily = plan?.actions.some(({ cadence }) => cadence === 'daily');
       return (

@@ -2,12 +2,10 @@ import type { Plan } from '@rowan/core/plans/plan';
 import { weekProgress } from '@rowan/core/plans/progress';
 import { GOAL_NAMES } from '@rowan/core/profile/goals';
 import type { ResultSet } from '@rowan/core/results/result-set';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Drawing } from '@/components/brand/Drawing';
 import { ProgressRing } from '@/components/plans/ProgressRing';
 import { useToday } from '@/components/plans/useToday';
-import { GLANCE_DRAWING_WIDTH, GlanceCard } from './GlanceCard';
+import { GlanceCard, GlanceDrawing } from './GlanceCard';
 
 interface Props {
   plan: Plan | undefined;
@@ -28,7 +26,7 @@ export function PlanGlance({ plan, result }: Props): ReactNode {
     <GlanceCard
       label={isActive ? 'This week' : 'Your plan'}
       caption={captionOf({ plan, result })}
-      onPress={() => router.navigate('/plan')}
+      route="/plan"
     >
       {isActive ? (
         <ProgressRing
@@ -37,7 +35,7 @@ export function PlanGlance({ plan, result }: Props): ReactNode {
           percent={weekProgress(plan, today).percent}
         />
       ) : (
-        <Drawing name="plan" width={GLANCE_DRAWING_WIDTH} />
+        <GlanceDrawing name="plan" />
       )}
     </GlanceCard>
   );

@@ -33,7 +33,7 @@ function isResultNews(facts: HomeFacts): boolean {
 }
 
 /** It is waiting to be collected, posted, booked, taken to a clinic or replaced. */
-function needsCustomer(kit: Kit): boolean {
+export function needsCustomer(kit: Kit): boolean {
   if (needsClinicVisit(kit) || freeKitOffer(kit)?.kind === 'replacement') return true;
   const isInHand = kit.status === 'delivered' || kit.status === 'collected';
   return kit.collection === 'home' && isUnderWay(kit) && isInHand;
@@ -44,16 +44,18 @@ export function orderCards(facts: HomeFacts): HomeCard[] {
   const { now, subscription, hasPaymentAttempt, kit, result, plan } = facts;
   const hasKit = kit !== undefined && (isUnderWay(kit) || freeKitOffer(kit) !== null);
   const canOrder = !isLive(subscription);
+  const isSameDay = result?.referral === 'same_day';
 
   const priorities: [HomeCard, boolean][] = [
-    ['result', result?.referral === 'same_day'],
+    ['result', isSameDay],
     ['payment', subscription?.status === 'payment_failed'],
     ['order', canOrder && hasPaymentAttempt],
     ['result', result?.referral === 'soon' && isResultNewerThan(14, facts)],
     ['kit', hasKit && needsCustomer(kit)],
     ['result', isResultNews(facts)],
     ['removed', recentlyRemoved(plan, toCalendarDate(now)).length > 0],
-    ['today', plan?.status === 'active'],
+    // A same-day result can reach the phone before the pause that it causes.
+    ['today', plan?.status === 'active' && !isSameDay],
     ['kit', hasKit],
     ['glance', !canOrder || hasKit || result !== null],
     ['result', result !== null],

@@ -9,7 +9,7 @@ export function CurrentPlan({ plan }: { plan: Plan }): ReactNode {
   return (
     <>
       {plan.status === 'paused' && <PausedNotice plan={plan} />}
-      <WeekCard plan={plan} />
+      {!plan.isHeld && <WeekCard plan={plan} />}
       {plan.status === 'active' && (
         <>
           <ActionsCard plan={plan} cadence="daily" />

@@ -2,7 +2,6 @@ import { type NewPlan, USUAL_REMINDER_TIME } from '@rowan/core/plans/inputs';
 import { currentPlan, type PlanOption } from '@rowan/core/plans/plan';
 import { type Goal, GOAL_NAMES } from '@rowan/core/profile/goals';
 import { type ReactNode, useState } from 'react';
-import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
 import { Button } from '@/components/ui/Button';
 import { Intro } from '@/components/ui/Intro';
 import { Notice } from '@/components/ui/Notice';
@@ -70,7 +69,6 @@ export function NewPlanSteps({ options, onStart }: Props): ReactNode {
               message={`This takes the place of your current plan, “${GOAL_NAMES[current.goal]}”. What you've ticked is kept.`}
             />
           )}
-          {reminderTime !== null && <PushPermissionCard />}
         </>
       )}
     </Screen>

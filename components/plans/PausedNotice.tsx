@@ -25,7 +25,7 @@ export function PausedNotice({ plan }: { plan: Plan }): ReactNode {
     <Notice
       icon="pause-circle"
       title="Your plan is paused"
-      message="You'll get no reminders, and your streak will wait for you."
+      message="Reminders are off, and your streak is safe."
     >
       <Button compact label="Resume plan" onPress={resume} />
     </Notice>

@@ -16,8 +16,7 @@ import { RemovedNotice } from './RemovedNotice';
 import { useToday } from './useToday';
 
 function timesDone(count: number): string {
-  if (count === 0) return 'Never ticked';
-  return count === 1 ? 'Done once' : `Done ${count} times`;
+  return ['Never ticked', 'Done once', 'Done twice'][count] ?? `Done ${count} times`;
 }
 
 export function PlanSummary({ plan }: { plan: Plan }): ReactNode {

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Ring } from './Ring';
 
+export const SMALL_RING = 76;
+
 interface Props {
   label: string;
   percent: number;
@@ -19,7 +21,7 @@ export function ProgressRing({ label, percent, small }: Props): ReactNode {
       aria-valuemax={100}
       aria-valuenow={percent}
     >
-      <Ring percent={percent} size={small ? 76 : 104}>
+      <Ring percent={percent} size={small ? SMALL_RING : 104}>
         <Text variant={small ? 'bodyStrong' : 'heading'} maxFontSizeMultiplier={1.25}>
           {`${percent}%`}
         </Text>

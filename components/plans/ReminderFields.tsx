@@ -1,5 +1,6 @@
 import { USUAL_REMINDER_TIME } from '@rowan/core/plans/inputs';
 import type { ReactNode } from 'react';
+import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
 import { DateField } from '@/components/ui/DateField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -23,13 +24,19 @@ export function ReminderFields({ time, onChange }: Props): ReactNode {
         />
       </ListGroup>
       {time !== null && (
-        <DateField
-          mode="time"
-          label="Reminder time"
-          hint="UK time"
-          value={fromReminderTime(time)}
-          onChange={(date) => onChange(toReminderTime(date))}
-        />
+        <>
+          <DateField
+            mode="time"
+            label="Reminder time"
+            hint="UK time"
+            value={fromReminderTime(time)}
+            onChange={(date) => onChange(toReminderTime(date))}
+          />
+          <PushPermissionCard
+            title="Let reminders reach you"
+            reason="Until notifications are on, reminders wait in your inbox."
+          />
+        </>
       )}
     </>
   );

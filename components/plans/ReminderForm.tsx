@@ -1,7 +1,6 @@
 import type { Plan } from '@rowan/core/plans/plan';
 import { type ReactNode, useState } from 'react';
 import { goBack } from '@/components/navigation/goBack';
-import { PushPermissionCard } from '@/components/notifications/PushPermissionCard';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +18,6 @@ export function ReminderForm({ plan }: { plan: Plan }): ReactNode {
     <Screen title="Reminder" footer={<Button label="Save" onPress={save} />}>
       <ReminderFields time={time} onChange={setTime} />
       {failure && <Notice tone="urgent" message={failure} />}
-      {time !== null && <PushPermissionCard />}
     </Screen>
   );
 }

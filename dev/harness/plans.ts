@@ -58,7 +58,7 @@ export function undoTick(
 export async function followPlan(customer: Customer, plan: Plan): Promise<void> {
   const today = londonDate(await customer.world.now());
   for (let days = 0; plusDays(plan.startedAt, days) < today; days++) {
-    const done = plan.actions.filter((_, index) => (days + index) % 4 !== 3);
+    const done = plan.actions.filter((_, index) => days % 3 === 0 || (days + index) % 3 !== 0);
     for (const action of done) await tick(customer, action, plusDays(plan.startedAt, days));
   }
 }
