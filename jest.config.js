@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SUPPORT = '<rootDir>/__tests__/support';
 const SOURCE_FILES = '\\.[jt]sx?$';
 
@@ -30,4 +32,8 @@ module.exports = {
   globalSetup: `${SUPPORT}/server/startHost.ts`,
   globalTeardown: `${SUPPORT}/server/stopHost.ts`,
   testTimeout: 120_000,
+  // Jest would leave one of two cores idle. Many workers would use up PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker keeps about 30 MB of each file that it has run, so it is replaced before it runs out.
+  workerIdleMemoryLimit: '1GB',
 };
