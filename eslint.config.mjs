@@ -26,6 +26,22 @@ function forbid(files, parts) {
   return { files, ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+const message = "The phone's engine, Hermes, does not have this.";
+
+/** Tests run on Node, so they cannot show what Hermes lacks. The types stop anything after ES2023. */
+const ON_THE_PHONE = {
+  'no-restricted-globals': [
+    'error',
+    '__DEV__',
+    ...['crypto', 'Buffer', 'FinalizationRegistry'].map((name) => ({ name, message })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
+  ],
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/']),
   js.configs.recommended,
@@ -50,7 +66,7 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  { files: PHONE, rules: { 'no-restricted-globals': ['error', '__DEV__'] } },
+  { files: [...PHONE, 'core/src/**/*.ts'], ignores: TESTS, rules: ON_THE_PHONE },
   {
     files: [...TESTS, '**/*.config.{js,cjs}', 'plugins/*.js'],
     languageOptions: { globals: globals.jest },
