@@ -3,6 +3,7 @@ import { codeRequestSchema } from '@rowan/core/sign-in';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Intro } from '@/components/ui/Intro';
@@ -23,12 +24,14 @@ export function EmailStep({ lastEmail, onSent }: Props): ReactNode {
   });
   const { errors, isSubmitting } = form.formState;
 
-  const send = form.handleSubmit(({ email }) =>
-    requestCode(email).then(
+  const send = form.handleSubmit(({ email }) => {
+    // Android would not tell the next step of a keyboard that stayed open, and it would hide the button.
+    Keyboard.dismiss();
+    return requestCode(email).then(
       () => onSent(email),
       (error) => showOnForm(form, error),
-    ),
-  );
+    );
+  });
 
   return (
     <Screen
