@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function MarkerHistory({ marker, sets, sex }: Props): ReactNode {
-  const history = useMemo(() => historyOf(sets).get(marker.code) ?? [], [sets, marker]);
+  const history = useMemo(() => historyOf(sets, marker.code), [sets, marker]);
   return (
     <Screen
       title={marker.shortName}

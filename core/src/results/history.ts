@@ -18,27 +18,35 @@ export interface HistoryPoint extends Reported {
   sampledAt: Instant;
 }
 
-/** Every value of each marker, by its code, in the order of the sets: newest first. */
-export function historyOf(sets: readonly ResultSet[]): Map<string, HistoryPoint[]> {
+/** Every value of one marker, in the order of the sets: newest first. */
+export function historyOf(sets: readonly ResultSet[], code: string): HistoryPoint[] {
+  return sets.flatMap(({ id: resultSetId, sampledAt, markers }) => {
+    const result = markers.find(({ markerCode }) => markerCode === code);
+    return result && isReported(result) ? { ...result, resultSetId, sampledAt } : [];
+  });
+}
+
+/** Up to `count` values of each marker, by its code, newest first. */
+function newestValues(sets: readonly ResultSet[], count: number): Map<string, HistoryPoint[]> {
   const history = new Map<string, HistoryPoint[]>();
   for (const { id: resultSetId, sampledAt, markers } of sets) {
     for (const result of markers.filter(isReported)) {
       const points = history.get(result.markerCode) ?? [];
-      points.push({ ...result, resultSetId, sampledAt });
-      history.set(result.markerCode, points);
+      if (points.length === count) continue;
+      history.set(result.markerCode, [...points, { ...result, resultSetId, sampledAt }]);
     }
   }
   return history;
 }
 
 export function lastKnownValues(sets: readonly ResultSet[]): HistoryPoint[] {
-  return [...historyOf(sets).values()].flatMap((points) => points.slice(0, 1));
+  return [...newestValues(sets, 1).values()].flat();
 }
 
-/** The history that lay behind one of the sets. */
+/** Each marker's last two values before one of the sets. */
 export function historyBefore(
   sets: readonly ResultSet[],
   resultSetId: string,
 ): Map<string, HistoryPoint[]> {
-  return historyOf(sets.slice(sets.findIndex(({ id }) => id === resultSetId) + 1));
+  return newestValues(sets.slice(sets.findIndex(({ id }) => id === resultSetId) + 1), 2);
 }

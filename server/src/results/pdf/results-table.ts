@@ -64,7 +64,7 @@ function cellsOf(result: MarkerResult, { set, earlier }: Subject): Cell[] {
     [formatUnit(result.unit), 'note'],
     [formatRange(result), 'body'],
     [FLAG_WORDS[flag], flag === 'normal' ? 'body' : 'strong', ink],
-    ...(earlier.get(markerCode) ?? []).slice(0, 2).flatMap(toCells),
+    ...(earlier.get(markerCode) ?? []).flatMap(toCells),
   ];
 }
 
