@@ -46,9 +46,20 @@ export async function openApp(
   await settle();
 }
 
+/** Copies the disk and the keychain, and gives the way to put them back as they are now. */
+export function copyStorage() {
+  const kept = [disk, keychain].map((place) => ({ place, entries: [...place] }));
+  return () => {
+    for (const { place, entries } of kept) {
+      place.clear();
+      entries.forEach(([name, value]) => place.set(name, value));
+    }
+  };
+}
+
 /** Only what had reached the disk and the keychain is left. */
 export async function killApp() {
-  const kept = [disk, keychain].map((place) => ({ place, entries: [...place] }));
+  const restoreStorage = copyStorage();
   const wasConnected = isConnected();
   cleanup();
   setConnected(false);
@@ -57,10 +68,7 @@ export async function killApp() {
   loseMemory();
   await nextTurn();
   setConnected(wasConnected);
-  for (const { place, entries } of kept) {
-    place.clear();
-    entries.forEach(([name, value]) => place.set(name, value));
-  }
+  restoreStorage();
 }
 
 export async function relaunchApp(route = '/') {
