@@ -79,13 +79,18 @@ test('a kit with nothing wrong has no replacement', async () => {
   expect((await replace(customer, kit)).code).toBe('no_free_kit');
 });
 
-test('one payment gives at most three free kits', async () => {
+async function afterFourRejections() {
   const { customer } = await newKit(world);
   for (let round = 0; round < 4; round++) {
     const [newest] = await customer.get('/kits');
     await rejectKit(world, newest);
     await replace(customer, newest);
   }
+  return customer;
+}
+
+test('one payment gives at most three free kits', async () => {
+  const customer = await afterFourRejections();
   expect((await customer.get('/kits')).map(({ priceGbp }) => priceGbp)).toEqual([0, 0, 0, 48]);
 });
 
@@ -149,4 +154,12 @@ test('a lost sample that turns up is no longer lost', async () => {
   const { customer, kit } = await lostSample();
   await receiveKit(world, kit);
   expect(await customer.get('/kits')).toMatchObject([{ status: 'received', lostAt: null }]);
+});
+
+test('a customer whose last free kit is rejected is not promised another', async () => {
+  const customer = await afterFourRejections();
+  expect((await customer.get('/notifications'))[0]).toMatchObject({
+    kind: 'result',
+    body: expect.not.stringContaining('free'),
+  });
 });

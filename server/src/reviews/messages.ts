@@ -19,7 +19,7 @@ const WORDING = {
   },
   retest: {
     title: 'We need a new sample',
-    body: "The lab couldn't test this one. Open Rowan to see why and to get a free replacement kit.",
+    body: "The lab couldn't test this one. Open Rowan to see why, and what you can do next.",
   },
   testedAfterAll: {
     title: 'The lab has tested your sample after all',
