@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, sixDigitCode } from './fields';
+import { email, line, optional, sixDigitCode } from './fields';
 
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPTS = 5;
@@ -18,8 +18,15 @@ export const linkTokenSchema = z.object({
 });
 export type LinkToken = z.infer<typeof linkTokenSchema>;
 
-export const verificationSchema = z.union([typedCodeSchema, linkTokenSchema]);
-export type Verification = z.infer<typeof verificationSchema>;
+export type Verification = TypedCode | LinkToken;
+
+const device = { deviceName: optional(line(100)) };
+
+export const signInSchema = z.union([
+  typedCodeSchema.extend(device),
+  linkTokenSchema.extend(device),
+]);
+export type SignInInput = z.infer<typeof signInSchema>;
 
 export interface SignedIn {
   token: string;

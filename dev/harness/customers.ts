@@ -53,9 +53,13 @@ export async function emailedLinkToken(world: World, email: string): Promise<str
 }
 
 /** A new address gives a customer who has no profile yet. */
-export async function signIn(world: World, email = newEmail()): Promise<Customer> {
+export async function signIn(
+  world: World,
+  email = newEmail(),
+  deviceName?: string,
+): Promise<Customer> {
   const code = await requestCode(world, email);
-  const { token } = await world.post<SignedIn>('/auth/verify', { email, code });
+  const { token } = await world.post<SignedIn>('/auth/verify', { email, code, deviceName });
   return new Customer(world, email, token);
 }
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccessService } from './access/access.service';
+import { AccountModule } from './account/account.module';
 import { BillingModule } from './billing/billing.module';
 import { ClinicsModule } from './clinics/clinics.module';
 import { ContentModule } from './content/content.module';
@@ -34,6 +35,7 @@ import { SyncModule } from './sync/sync.module';
     SyncModule,
     NotificationsModule,
     ClinicsModule,
+    AccountModule,
   ],
   controllers: [HealthController],
   providers: [AccessService],

@@ -9,6 +9,8 @@ export const users = pgTable(
     email: text().notNull().unique(),
     createdAt: moment().notNull(),
     deletionRequestedAt: moment(),
+    /** When the purge began, by ending the subscription and promising any refund. */
+    woundUpAt: moment(),
   },
   (table) => [
     index()

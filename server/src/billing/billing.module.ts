@@ -23,5 +23,6 @@ import { SubscriptionService } from './subscription.service';
     SubscriptionRecords,
     SubscriptionService,
   ],
+  exports: [Ledger, SubscriptionRecords, SubscriptionService],
 })
 export class BillingModule {}

@@ -27,9 +27,9 @@ export class RefundsService {
     this.job = jobs.define('refund_payment', (id) => this.pay(id));
   }
 
-  forKits(tx: Transaction, kitIds: string[]): Promise<void> {
+  forKits(tx: Transaction, kitIds: string[], reason: string): Promise<void> {
     const arePaid = and(inArray(payments.kitId, kitIds), eq(payments.status, 'paid'));
-    return this.promise(tx, arePaid, { reason: 'You cancelled before the kit was sent.' });
+    return this.promise(tx, arePaid, { reason });
   }
 
   /** For a pending payment that turns out to have taken money, and will buy nothing. */

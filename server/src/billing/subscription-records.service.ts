@@ -63,6 +63,15 @@ export class SubscriptionRecords {
     return this.open(onlyRow(rows));
   }
 
+  async list(db: Executor, userId: string): Promise<Subscription[]> {
+    const rows = await db
+      .select()
+      .from(subscriptions)
+      .where(eq(subscriptions.userId, userId))
+      .orderBy(desc(subscriptions.createdAt));
+    return rows.map((row) => this.open(row));
+  }
+
   /** The live subscription or, failing that, the newest cancelled one. */
   async latest(db: Executor, userId: string): Promise<Subscription | null> {
     const [row] = await db

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { afterAction, refusalOf, type SubscriptionAction } from '@rowan/core/billing/actions';
 import { afterPause, isChargeDue, isChargeNear, isPauseOver } from '@rowan/core/billing/schedule';
-import type { Subscription } from '@rowan/core/billing/subscription';
+import { isLive, type Subscription } from '@rowan/core/billing/subscription';
 import { type CalendarDate, londonDate } from '@rowan/core/calendar';
 import type { Message } from '@rowan/core/notifications/notification';
 import { Database, type Executor, type Transaction } from '../database/database';
@@ -63,12 +63,23 @@ export class SubscriptionService {
 
       const after = afterAction(before, request, today);
       await this.records.save(tx, after);
-      if (request.action === 'cancel') await this.refundUnsentKits(tx, after);
+      if (request.action === 'cancel') {
+        await this.refundUnsentKits(tx, after, 'You cancelled before the kit was sent.');
+      }
       const confirmation = CONFIRMATIONS[request.action]?.(after);
       if (confirmation) await this.notifications.notify(tx, userId, confirmation);
       return after;
     });
     return request.action === 'retry' ? this.retry(subscription.id) : subscription;
+  }
+
+  /** For an account that is about to be purged. The caller holds the customer's lock. */
+  async close(tx: Transaction, userId: string): Promise<void> {
+    const subscription = await this.records.latest(tx, userId);
+    if (!subscription || !isLive(subscription)) return;
+    const today = londonDate(this.clock.now());
+    await this.records.save(tx, afterAction(subscription, { action: 'cancel' }, today));
+    await this.refundUnsentKits(tx, subscription, 'Your account closed before the kit was sent.');
   }
 
   endPause(id: string): Promise<void> {
@@ -98,10 +109,14 @@ export class SubscriptionService {
     });
   }
 
-  private async refundUnsentKits(tx: Transaction, { id }: Subscription): Promise<void> {
+  private async refundUnsentKits(
+    tx: Transaction,
+    { id }: Subscription,
+    reason: string,
+  ): Promise<void> {
     const voided = await this.kits.cancelUndispatched(tx, id);
     const kitIds = voided.map((kit) => kit.id);
-    await this.refunds.forKits(tx, kitIds);
+    await this.refunds.forKits(tx, kitIds, reason);
   }
 
   private async retry(id: string): Promise<Subscription> {

@@ -15,6 +15,6 @@ import { StaffAlertsService } from './staff-alerts.service';
     PushChannelService,
     StaffAlertsService,
   ],
-  exports: [NotificationsService, StaffAlertsService],
+  exports: [NotificationsService, PreferencesService, StaffAlertsService],
 })
 export class NotificationsModule {}

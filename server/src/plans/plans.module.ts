@@ -13,6 +13,6 @@ import { TicksService } from './ticks.service';
   imports: [NotificationsModule, ProfileModule, ResultsModule],
   controllers: [PlansController],
   providers: [PlanRecordsService, PlanSafetyService, PlansService, RemindersService, TicksService],
-  exports: [PlanSafetyService],
+  exports: [PlanRecordsService, PlanSafetyService],
 })
 export class PlansModule {}

@@ -99,6 +99,13 @@ export class SignInCodesService {
     });
   }
 
+  /** Removes the address's code, and its count of requests, whose hash a guess could match. */
+  async forget(tx: Transaction, audience: Audience, email: string): Promise<void> {
+    const id = idOf(audience, email);
+    await tx.delete(signInCodes).where(eq(signInCodes.id, id));
+    await this.byAddress.forget(tx, id);
+  }
+
   private async attempt(
     tx: Transaction,
     audience: Audience,

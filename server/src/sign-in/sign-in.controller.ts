@@ -5,8 +5,8 @@ import {
   type LinkToken,
   linkTokenSchema,
   type SignedIn,
-  type Verification,
-  verificationSchema,
+  type SignInInput,
+  signInSchema,
 } from '@rowan/core/sign-in';
 import { Allow, type Caller, Public, Who } from '../access/allow';
 import { Settings } from '../platform/settings';
@@ -40,8 +40,8 @@ export class SignInController {
   @Post('verify')
   @Public()
   @HttpCode(200)
-  verify(@Body({ schema: verificationSchema }) proof: Verification): Promise<SignedIn> {
-    return this.signIn.verify(proof);
+  verify(@Body({ schema: signInSchema }) input: SignInInput): Promise<SignedIn> {
+    return this.signIn.verify(input);
   }
 
   @Post('sign-out')

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { CODE_LIFETIME_MINUTES, type SignedIn, type Verification } from '@rowan/core/sign-in';
+import { CODE_LIFETIME_MINUTES, type SignedIn, type SignInInput } from '@rowan/core/sign-in';
 import { eq } from 'drizzle-orm';
 import { createToken } from '../access/tokens';
 import { users } from '../account/account.tables';
@@ -29,17 +29,19 @@ export class SignInService {
   }
 
   /** The first sign-in from an address creates its account. */
-  async verify(proof: Verification): Promise<SignedIn> {
+  async verify({ deviceName, ...proof }: SignInInput): Promise<SignedIn> {
     const email = await this.codes.redeem('customer', proof);
     const createdAt = this.clock.now();
-    const user = await this.db
-      .insert(users)
-      .values({ email, createdAt })
-      .onConflictDoUpdate({ target: users.email, set: { email } })
-      .returning({ id: users.id })
-      .then(onlyRow);
     const { token, tokenHash } = createToken('customer');
-    await this.db.insert(sessions).values({ userId: user.id, tokenHash, createdAt });
+    await this.db.transaction(async (tx) => {
+      const user = await tx
+        .insert(users)
+        .values({ email, createdAt })
+        .onConflictDoUpdate({ target: users.email, set: { email } })
+        .returning({ id: users.id })
+        .then(onlyRow);
+      await tx.insert(sessions).values({ userId: user.id, tokenHash, deviceName, createdAt });
+    });
     return { token };
   }
 

@@ -22,6 +22,8 @@ export const sessions = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     userId: owner().notNull(),
     tokenHash: bytes().notNull().unique(),
+    /** The phone's model, and not the name that its owner gave it. */
+    deviceName: text(),
     createdAt: moment().notNull(),
   },
   (table) => [index().on(table.userId)],
