@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/components/shell/App';
 import { billingWithoutWallet } from '@/services/billing';
 import { createPhonePush } from '@/services/phonePush';
+import { phoneScreenLock } from '@/services/phoneScreenLock';
 import { createPhoneSharing } from '@/services/phoneSharing';
 import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
@@ -18,6 +19,7 @@ const services: Services = {
   clock: { now: () => new Date() },
   offlineFiles,
   secureStore: keychain,
+  screenLock: phoneScreenLock,
   fileSharing: createPhoneSharing(),
   push: createPhonePush(),
   billing: billingWithoutWallet,

@@ -8,6 +8,7 @@ const FIRST_ROUTES = {
   signedOut: '/welcome',
   awaitingProfile: '/',
   onboarding: '/onboarding',
+  leaving: '/keep-account',
   ready: '/',
 };
 

@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppLock } from '@/components/account/AppLock';
 import { SessionRoutes } from '@/components/shell/SessionRoutes';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -17,8 +18,10 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
       <ThemeProvider {...appearance}>
-        <SessionRoutes />
-        <ToastHost />
+        <AppLock>
+          <SessionRoutes />
+          <ToastHost />
+        </AppLock>
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,5 @@
 import type { SignedIn, Verification } from '@rowan/core/sign-in';
+import { modelName } from 'expo-device';
 import { saveCredentials } from '@/storage/credentials';
 import { endSession, useSession } from '@/stores/session';
 import { api } from './api';
@@ -9,7 +10,7 @@ export function requestCode(email: string): Promise<void> {
 }
 
 export async function signIn(proof: Verification): Promise<void> {
-  const { token } = await api.post<SignedIn>('/auth/verify', proof);
+  const { token } = await api.post<SignedIn>('/auth/verify', { ...proof, deviceName: modelName });
   await endSession();
   await saveCredentials(token);
   useSession.setState({ token });

@@ -2,6 +2,7 @@ import '@/stores/all';
 import { loadCredentials } from '@/storage/credentials';
 import { restoreWriteQueue } from '@/storage/writeQueue';
 import { useAppearance } from '@/stores/appearance';
+import { restoreAppLock } from '@/stores/appLock';
 import { endSession, useSession } from '@/stores/session';
 import { restoreCache } from './sync';
 
@@ -9,7 +10,7 @@ async function resumeSession(): Promise<void> {
   const token = await loadCredentials();
   // This also finishes a sign-out that a kill cut short.
   if (!token) return endSession();
-  await Promise.all([restoreWriteQueue(), restoreCache()]);
+  await Promise.all([restoreWriteQueue(), restoreCache(), restoreAppLock()]);
   useSession.setState({ status: 'signedIn', token });
 }
 

@@ -27,6 +27,14 @@ export interface OfflineFiles {
   removeAll(): void;
 }
 
+/** The phone's own face, fingerprint or passcode check. */
+export interface ScreenLock {
+  isSetUp(): Promise<boolean>;
+  /** Resolves to whether the phone's owner answered. */
+  ask(prompt: string): Promise<boolean>;
+  hideFromSwitcher(isHidden: boolean): Promise<void>;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services {
   apiUrl: string;
@@ -36,6 +44,7 @@ export interface Services {
   secureStore: SecureStore;
   push: PushService;
   fileSharing: FileSharing;
+  screenLock: ScreenLock;
   billing: BillingService;
 }
 

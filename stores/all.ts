@@ -1,5 +1,7 @@
 // Routes load lazily, but a store has to sync, and be wiped, whether or not its screen is opened.
 // List every module that calls `createSyncedStore` or `onSessionEnd`.
+import './account';
+import './appLock';
 import './checkout';
 import './content';
 import './downloads';

@@ -12,6 +12,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="account/profile" options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="kits/[id]/guide" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );

@@ -27,6 +27,9 @@ export function SessionRoutes(): ReactNode {
       <Stack.Protected guard={stage === 'onboarding'}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
+      <Stack.Protected guard={stage === 'leaving'}>
+        <Stack.Screen name="keep-account" />
+      </Stack.Protected>
       <Stack.Protected guard={stage === 'signedOut'}>
         <Stack.Screen name="welcome" />
         <Stack.Screen name="sign-in" />

@@ -5,6 +5,7 @@ import { RADII, SPACE } from '@/constants/theme';
 import { useRevealFocusedField } from '@/hooks/useRevealFocusedField';
 import { themedStyles } from '@/hooks/useTheme';
 import { Column } from './Column';
+import { Coverable } from './Coverable';
 import { IconButton } from './IconButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { RiseIn } from './RiseIn';
@@ -37,30 +38,36 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardSafeView style={styles.scrim}>
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-        <RiseIn distance={160} onAccessibilityEscape={onClose} style={[styles.panel, clearOfEdges]}>
-          <Row style={styles.header}>
-            <Text role="heading" variant="heading" grow>
-              {title}
-            </Text>
-            <IconButton icon="close" variant="raised" label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView
-            ref={scroller}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
+      <Coverable>
+        <KeyboardSafeView style={styles.scrim}>
+          <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+          <RiseIn
+            distance={160}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, clearOfEdges]}
           >
-            {children}
-          </ScrollView>
-          {footer ? (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          ) : null}
-        </RiseIn>
-      </KeyboardSafeView>
+            <Row style={styles.header}>
+              <Text role="heading" variant="heading" grow>
+                {title}
+              </Text>
+              <IconButton icon="close" variant="raised" label="Close" onPress={onClose} />
+            </Row>
+            <ScrollView
+              ref={scroller}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+            {footer ? (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            ) : null}
+          </RiseIn>
+        </KeyboardSafeView>
+      </Coverable>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { App } from '@/components/shell/App';
+import { phoneScreenLock } from '@/services/phoneScreenLock';
 import { createPhoneSharing } from '@/services/phoneSharing';
 import type { Services } from '@/services/services';
 import { keychain } from '@/storage/keychain';
@@ -24,6 +25,7 @@ const services: Services = {
   clock: serverClock,
   offlineFiles,
   secureStore: keychain,
+  screenLock: phoneScreenLock,
   fileSharing: Platform.OS === 'web' ? browserDownloads : createPhoneSharing(),
   push: standInPush,
   billing: fakeBilling,
