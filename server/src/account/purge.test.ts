@@ -8,9 +8,13 @@ import { labMessage } from '../../../dev/harness/lab';
 import { orderKit, setPayments } from '../../../dev/harness/orders';
 import { awaitingResult, releasedResult, releaseResult } from '../../../dev/harness/reviews';
 import { customerTables, dumpDatabase } from '../../test/dump';
+import { kitAtLab } from '../../test/lab';
+import { hl7, obr, segment, vitaminD } from '../../test/lab-messages';
 import { chargesTo, newSubscriber } from '../../test/subscribers';
 import { testServer } from '../../test/test-server';
 import { hashOf } from '../access/tokens';
+import { Vault } from '../encryption/vault';
+import { labMessages } from '../lab/lab.tables';
 import { users } from './account.tables';
 
 const server = await testServer();
@@ -69,6 +73,22 @@ test('nothing left in any table or job points to the person, even if their email
   await world.advanceClock({ minutes: 5 });
 
   expect(await tracesLeft()).toEqual([]);
+});
+
+test('no stored lab message names the person, whether it came before the purge or after', async () => {
+  const { customer, kit, lab } = await kitAtLab(world);
+  const patient = segment('PID', { 5: 'Quillfeather^Sample', 7: '19791123' });
+  const answer = () => lab.send(hl7(patient, obr(kit.id), vitaminD(60)));
+  await answer();
+
+  await leave(customer);
+  await answer();
+
+  const kept = (await db.select().from(labMessages)).map(({ id, sealedMessage }) =>
+    server.app.get(Vault).open(labMessages.sealedMessage, id, sealedMessage),
+  );
+  expect(kept).toHaveLength(1);
+  expect(JSON.stringify(kept)).not.toMatch(/Quillfeather|19791123/);
 });
 
 test('a cancelled request deletes nothing', async () => {

@@ -13,7 +13,7 @@ import { Clock } from '../platform/clock';
 import { ProfileService } from '../profile/profile.service';
 import { labAnswers, labCodes } from './lab.tables';
 import { type LabMessage, MOST_MESSAGES } from './readers/message';
-import { type KitMessage, possibleKitIds, splitByKit } from './rules/by-kit';
+import { anonymousIfUnmatched, type KitMessage, possibleKitIds, splitByKit } from './rules/by-kit';
 import type { Donor } from './rules/for-gp';
 import type { KitState, Lab } from './rules/judge';
 
@@ -38,7 +38,9 @@ export class LabRecordsService {
     const kitIds = new Map([...possible].filter(([, id]) => existing.has(id)));
 
     const receivedAt = this.clock.now().toISOString();
-    const parts = messages.map((message) => splitByKit({ ...message, receivedAt }, kitIds));
+    const parts = messages.map((message) =>
+      splitByKit({ ...message, receivedAt }, kitIds).map(anonymousIfUnmatched),
+    );
     if (parts.flat().length > MOST_MESSAGES) {
       throw invalidField('body', `Send results for no more than ${MOST_MESSAGES} kits at a time.`);
     }

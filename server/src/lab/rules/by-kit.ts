@@ -25,6 +25,16 @@ export function possibleKitIds(messages: LabMessage[]): Map<string, string> {
   );
 }
 
+/**
+ * A message that matches no kit has no owner, so no purge would reach it, and it may be about
+ * someone already purged. Its results are kept, but not who the lab said they were for.
+ */
+export function anonymousIfUnmatched(message: KitMessage): KitMessage {
+  if (message.kitId) return message;
+  const orders = message.orders.map((order) => ({ ...order, patients: [] }));
+  return { ...message, orders, original: null };
+}
+
 /** `kitIds` leads from a number as the lab wrote it to a kit that exists. */
 export function splitByKit(message: ReceivedMessage, kitIds: Map<string, string>): KitMessage[] {
   const kitsOf = (order: LabOrder): Set<string> =>
