@@ -78,7 +78,7 @@ test('a kit in the list opens its tracker', async () => {
   const { customer } = await newKit(world);
   await openApp(customer, '/account/kits');
 
-  await press(/Home kit, ordered/);
+  await press(/Home kit/);
 
   expect(await screen.findByText(/1 Sample Street/)).toBeOnTheScreen();
 });

@@ -40,7 +40,14 @@ test('a link leads someone with no profile to onboarding', async () => {
 });
 
 test('every other route is in the folder that needs a session', () => {
-  const open = ['+not-found.tsx', '_layout.tsx', 'onboarding.tsx', 'sign-in.tsx', 'welcome.tsx'];
+  const open = [
+    '+not-found.tsx',
+    '_layout.tsx',
+    'keep-account.tsx',
+    'onboarding.tsx',
+    'sign-in.tsx',
+    'welcome.tsx',
+  ];
 
   const others = readdirSync('app').filter((name) => !open.includes(name) && name[0] !== '.');
 

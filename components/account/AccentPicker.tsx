@@ -23,7 +23,7 @@ export function AccentPicker({ value, onChange }: Props): ReactNode {
   return (
     <Field label={LABEL} hint="Low, normal and high results keep their own colours.">
       <Card>
-        <Row role="radiogroup" aria-label={LABEL} wrap gap="none" style={styles.grid}>
+        <Row role="radiogroup" aria-label={LABEL} wrap gap="none">
           {NAMES.map((name) => (
             <Tappable
               key={name}
@@ -51,7 +51,6 @@ export function AccentPicker({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: SPACE.md },
-  option: { width: '33%', alignItems: 'center', gap: SPACE.xs },
+  option: { width: '33%', alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
   swatch: { width: 52, height: 52, borderRadius: RADII.pill },
 });

@@ -14,7 +14,7 @@ export function KitRow({ kit }: { kit: Kit }): ReactNode {
       <ListRow
         icon={kit.collection === 'clinic' ? 'medkit-outline' : 'cube-outline'}
         title={standingOf(kit).label}
-        description={`${kit.collection === 'clinic' ? 'Clinic' : 'Home'} kit, ordered ${formatDay(kit.orderedAt, now)}`}
+        description={`${kit.collection === 'clinic' ? 'Clinic' : 'Home'} kit · ${formatDay(kit.orderedAt, now)}`}
         onPress={() => router.push(`/kits/${kit.id}`)}
       />
     </Card>

@@ -27,7 +27,7 @@ export function SignOutDeviceSheet({ target, onSignedOut, onClose }: Props): Rea
       visible
       danger
       title={`Sign out ${name}?`}
-      message="A device loses access straight away. What it has already stored is wiped when Rowan is next opened on it online."
+      message="Access ends straight away. Anything saved on a device is wiped the next time Rowan goes online there."
       confirmLabel="Sign out"
       error={error}
       onConfirm={() =>

@@ -29,7 +29,10 @@ export const PRIVACY_FACTS = [
         description:
           'Where your kit is, and who you are when they need to help with a kit or a clinic visit.',
       },
-      { title: 'The lab', description: 'Your sample, what’s on its label and the tests to run.' },
+      {
+        title: 'The lab',
+        description: 'Your sample and its label, the tests to run and what they find.',
+      },
       {
         title: 'The company that posts your kit',
         description: 'Your name, your address and which tubes to pack.',

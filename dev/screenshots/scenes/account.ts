@@ -19,10 +19,10 @@ const afterJourney =
   };
 
 const devices: Scenes[string] = async ({ world, signIn, open }) => {
-  const { email } = await newCustomer(world);
-  await signInOn(world, email, 'Pixel 8');
+  const customer = await newCustomer(world);
+  await signInOn(world, customer.email, 'Pixel 8');
   await world.advanceClock({ days: 9 });
-  await signIn(await signInOn(world, email, 'iPhone 16'));
+  await signIn(customer);
   await open('/account/devices');
 };
 
@@ -43,7 +43,7 @@ export const scenes: Scenes = {
   async keep({ world, signIn, open }) {
     const { customer } = await newKit(world);
     await customer.delete('/account');
-    await signIn(await signInOn(world, customer.email));
+    await signIn(customer);
     await open('/');
   },
   async locked(stage) {
