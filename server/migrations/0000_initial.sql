@@ -3,6 +3,7 @@ CREATE TABLE "users" (
 	"email" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deletion_requested_at" timestamp (3) with time zone,
+	"wound_up_at" timestamp (3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -306,6 +307,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" "bytea" NOT NULL,
+	"device_name" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );

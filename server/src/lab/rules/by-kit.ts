@@ -26,11 +26,11 @@ export function possibleKitIds(messages: LabMessage[]): Map<string, string> {
 }
 
 /**
- * A message that matches no kit has no owner, so no purge would reach it, and it may be about
+ * A message that matches no one kit has no owner, so no purge would reach it, and it may be about
  * someone already purged. Its results are kept, but not who the lab said they were for.
  */
 export function anonymousIfUnmatched(message: KitMessage): KitMessage {
-  if (message.kitId) return message;
+  if (message.kitId && !message.namesSeveralKits) return message;
   const orders = message.orders.map((order) => ({ ...order, patients: [] }));
   return { ...message, orders, original: null };
 }
