@@ -16,3 +16,10 @@ export const latestResultStore = createSyncedStore<ResultSet | null>({
   name: 'latest-result',
   load: () => api.get<ResultSet>('/results/latest').catch(nullIfNotFound),
 });
+
+/** Earlier results that still need a doctor, cached apart for the same reason. */
+export const outstandingResultsStore = createSyncedStore<ResultSet[]>({
+  area: 'results',
+  name: 'outstanding-results',
+  load: () => api.get('/results/outstanding'),
+});

@@ -25,7 +25,7 @@ test('opening a result that awaits a GP shows no values', async () => {
   await openAwaitingResults();
   await press(/Awaiting GP/);
 
-  expect(await screen.findByText(/There's nothing to do yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/when they're ready/)).toBeOnTheScreen();
   expect(screen.queryByText(A_VALUE_OR_FLAG)).toBeNull();
 });
 

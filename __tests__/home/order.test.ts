@@ -1,4 +1,5 @@
 import { orderCards } from '@/components/home/order';
+import { currentKit } from '@/components/kits/progress';
 
 const now = new Date('2027-01-20T12:00:00Z');
 const daysAgo = (days) => new Date(+now - days * 86_400_000).toISOString();
@@ -30,6 +31,7 @@ const cardsFor = (facts) =>
     now,
     subscription: { status: 'active' },
     result: result(30),
+    outstanding: [],
     plan: plan(),
     ...facts,
   });
@@ -51,6 +53,16 @@ test.each([
     'a call to see a GP soon leads a kit to collect',
     { result: result(10, { referral: 'soon' }), kit: kit('delivered') },
     'result',
+  ],
+  [
+    'an earlier same-day result leads a failed payment',
+    { outstanding: [result(40, { referral: 'same_day' })], subscription: unpaid },
+    'outstanding',
+  ],
+  [
+    'an earlier call to see a GP soon leads a new all-clear',
+    { outstanding: [result(10, { referral: 'soon' })], result: result(1) },
+    'outstanding',
   ],
   ['a kit to collect leads a new result', { kit: kit('delivered'), result: result(1) }, 'kit'],
   ['a sample to post leads a new result', { kit: kit('collected'), result: result(1) }, 'kit'],
@@ -102,4 +114,15 @@ test('someone who cancelled before their first kit was sent starts afresh', () =
 
 test('someone whose checkout was cut short is not asked to build another test', () => {
   expect(cardsFor({ ...newcomer, hasPaymentAttempt: true })).toEqual(['order']);
+});
+
+test.each(['delivered', 'collected', 'rejected'])(
+  'a renewal on its way does not hide a %s kit',
+  (status) => {
+    expect(currentKit([kit('dispatched'), kit(status)]).status).toBe(status);
+  },
+);
+
+test('a kit that was never used does not hide a newer sample', () => {
+  expect(currentKit([kit('posted'), kit('delivered')]).status).toBe('posted');
 });

@@ -7,9 +7,10 @@ import { useNow } from '@/services/clock';
 import { useCheckout } from '@/stores/checkout';
 import { kitsStore } from '@/stores/kits';
 import { plansStore } from '@/stores/plans';
-import { latestResultStore } from '@/stores/results';
+import { latestResultStore, outstandingResultsStore } from '@/stores/results';
 import { subscriptionStore } from '@/stores/subscription';
 import { HomeCards } from './HomeCards';
+import { hasSameDayResult } from './order';
 
 /** It never reads `resultsStore`, which grows with every test. */
 export function Home(): ReactNode {
@@ -17,6 +18,7 @@ export function Home(): ReactNode {
   const subscription = useSynced(subscriptionStore);
   const kits = useSynced(kitsStore);
   const result = useSynced(latestResultStore);
+  const outstanding = useSynced(outstandingResultsStore);
   const plans = useSynced(plansStore);
   const hasPaymentAttempt = useCheckout(({ attempt }) => Boolean(attempt));
 
@@ -24,6 +26,7 @@ export function Home(): ReactNode {
   if (subscription === undefined) return <Awaiting store={subscriptionStore} />;
   if (kits === undefined) return <Awaiting store={kitsStore} />;
   if (result === undefined) return <Awaiting store={latestResultStore} />;
+  if (outstanding === undefined) return <Awaiting store={outstandingResultsStore} />;
   if (plans === undefined) return <Awaiting store={plansStore} />;
 
   return (
@@ -34,10 +37,11 @@ export function Home(): ReactNode {
         hasPaymentAttempt={hasPaymentAttempt}
         kit={currentKit(kits)}
         result={result}
+        outstanding={outstanding}
         plan={plans[0]}
       />
       {/* Everyday reading beside an urgent value could talk someone out of getting help. */}
-      {result?.referral !== 'same_day' && <ContentPicks />}
+      {!hasSameDayResult({ result, outstanding }) && <ContentPicks />}
     </>
   );
 }

@@ -4,14 +4,14 @@ import { UnfinishedOrderCard } from '@/components/checkout/UnfinishedOrderCard';
 import { ActionsCard } from '@/components/plans/ActionsCard';
 import { recentlyRemoved } from '@/components/plans/recentlyRemoved';
 import { RemovedNotice } from '@/components/plans/RemovedNotice';
-import { LatestResultCard } from '@/components/results/LatestResultCard';
 import { PaymentFailedCard } from '@/components/subscription/PaymentFailedCard';
 import { CardPair } from '@/components/ui/CardPair';
 import { FirstTest } from './FirstTest';
 import { KitCards } from './KitCards';
 import { NextTest } from './NextTest';
-import { type HomeCard, type HomeFacts, orderCards } from './order';
+import { hasSameDayResult, type HomeCard, type HomeFacts, orderCards } from './order';
 import { PlanGlance } from './PlanGlance';
+import { ResultSummary } from './ResultSummary';
 
 function draw(card: HomeCard, facts: HomeFacts, leads: boolean): ReactNode {
   const { subscription, kit, plan, result, now } = facts;
@@ -20,7 +20,11 @@ function draw(card: HomeCard, facts: HomeFacts, leads: boolean): ReactNode {
     case 'build':
       return <FirstTest />;
     case 'result':
-      return <LatestResultCard tinted={leads} />;
+      return result && <ResultSummary label="Newest result" set={result} tinted={leads} />;
+    case 'outstanding':
+      return facts.outstanding.map((set) => (
+        <ResultSummary key={set.id} label="An earlier result" set={set} tinted={leads} />
+      ));
     case 'payment':
       return <PaymentFailedCard />;
     case 'order':
@@ -39,7 +43,7 @@ function draw(card: HomeCard, facts: HomeFacts, leads: boolean): ReactNode {
       return (
         <CardPair>
           <NextTest subscription={subscription} />
-          <PlanGlance plan={plan} result={result} />
+          <PlanGlance plan={plan} hasResult={result !== null} isHeld={hasSameDayResult(facts)} />
         </CardPair>
       );
   }

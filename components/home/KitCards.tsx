@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { BookingCard } from '@/components/clinics/BookingCard';
 import { KitCard } from '@/components/kits/KitCard';
 import { freeKitStep, nextSteps } from '@/components/kits/nextSteps';
+import { needsCustomer } from '@/components/kits/progress';
 import { type Action, Button } from '@/components/ui/Button';
-import { needsCustomer } from './order';
 
 /** A booking has its own card, and "Posted" stays on the tracker, beside its late-sample warning. */
 function shortcutFor(kit: Kit): Action | null | undefined {

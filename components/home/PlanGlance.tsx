@@ -1,7 +1,6 @@
 import type { Plan } from '@rowan/core/plans/plan';
 import { weekProgress } from '@rowan/core/plans/progress';
 import { GOAL_NAMES } from '@rowan/core/profile/goals';
-import type { ResultSet } from '@rowan/core/results/result-set';
 import type { ReactNode } from 'react';
 import { ProgressRing } from '@/components/plans/ProgressRing';
 import { useToday } from '@/components/plans/useToday';
@@ -9,23 +8,25 @@ import { GlanceCard, GlanceDrawing } from './GlanceCard';
 
 interface Props {
   plan: Plan | undefined;
-  result: ResultSet | null;
+  hasResult: boolean;
+  isHeld: boolean;
 }
 
-function captionOf({ plan, result }: Props): string {
+function captionOf({ plan, hasResult, isHeld }: Props): string {
   if (plan?.status === 'active') return GOAL_NAMES[plan.goal];
   if (plan?.status === 'paused') return 'Paused';
-  if (!result) return 'After your results';
-  return result.referral === 'same_day' ? 'On hold' : 'Start a plan';
+  if (!hasResult) return 'After your results';
+  return isHeld ? 'On hold' : 'Start a plan';
 }
 
-export function PlanGlance({ plan, result }: Props): ReactNode {
+export function PlanGlance(props: Props): ReactNode {
+  const { plan } = props;
   const today = useToday();
   const isActive = plan?.status === 'active';
   return (
     <GlanceCard
       label={isActive ? 'This week' : 'Your plan'}
-      caption={captionOf({ plan, result })}
+      caption={captionOf(props)}
       route="/plan"
     >
       {isActive ? (

@@ -1,15 +1,15 @@
 import { isLive, type Subscription } from '@rowan/core/billing/subscription';
-import { hoursBetween, toCalendarDate } from '@rowan/core/calendar';
-import { needsClinicVisit } from '@rowan/core/clinics/booking';
+import { toCalendarDate } from '@rowan/core/calendar';
 import { freeKitOffer } from '@rowan/core/kits/free-kit';
 import type { Kit } from '@rowan/core/kits/kit';
 import type { Plan } from '@rowan/core/plans/plan';
+import { needsDoctorToday, wasToldWithin } from '@rowan/core/results/outstanding';
 import type { ResultSet } from '@rowan/core/results/result-set';
-import { isUnderWay } from '@/components/kits/progress';
+import { isUnderWay, needsCustomer } from '@/components/kits/progress';
 import { recentlyRemoved } from '@/components/plans/recentlyRemoved';
 
 export type HomeCard =
-  'result' | 'payment' | 'order' | 'removed' | 'kit' | 'build' | 'today' | 'glance';
+  'result' | 'outstanding' | 'payment' | 'order' | 'removed' | 'kit' | 'build' | 'today' | 'glance';
 
 export interface HomeFacts {
   now: Date;
@@ -17,14 +17,18 @@ export interface HomeFacts {
   hasPaymentAttempt: boolean;
   kit: Kit | undefined;
   result: ResultSet | null;
+  /** Earlier results that still need a doctor. */
+  outstanding: ResultSet[];
   /** The newest, even if it has ended. */
   plan: Plan | undefined;
 }
 
 function isResultNewerThan(days: number, { result, now }: HomeFacts): boolean {
-  if (!result?.releasedAt) return false;
-  const times = [result.releasedAt, ...result.corrections.map(({ correctedAt }) => correctedAt)];
-  return times.some((time) => hoursBetween(time, now) < days * 24);
+  return result !== null && wasToldWithin(days, result, now);
+}
+
+export function hasSameDayResult(facts: Pick<HomeFacts, 'result' | 'outstanding'>): boolean {
+  return [facts.result, ...facts.outstanding].some(needsDoctorToday);
 }
 
 /** A result is no longer news once the customer has made a plan from it. */
@@ -32,32 +36,27 @@ function isResultNews(facts: HomeFacts): boolean {
   return isResultNewerThan(7, facts) && facts.plan?.sourceResultSetId !== facts.result?.id;
 }
 
-/** It is waiting to be collected, posted, booked, taken to a clinic or replaced. */
-export function needsCustomer(kit: Kit): boolean {
-  if (needsClinicVisit(kit) || freeKitOffer(kit)?.kind === 'replacement') return true;
-  const isInHand = kit.status === 'delivered' || kit.status === 'collected';
-  return kit.collection === 'home' && isUnderWay(kit) && isInHand;
-}
-
 /** The cards to show, with whatever most needs the customer first. Ticks never move a card. */
 export function orderCards(facts: HomeFacts): HomeCard[] {
-  const { now, subscription, hasPaymentAttempt, kit, result, plan } = facts;
+  const { now, subscription, hasPaymentAttempt, kit, result, outstanding, plan } = facts;
   const hasKit = kit !== undefined && (isUnderWay(kit) || freeKitOffer(kit) !== null);
   const canOrder = !isLive(subscription);
-  const isSameDay = result?.referral === 'same_day';
 
   const priorities: [HomeCard, boolean][] = [
-    ['result', isSameDay],
+    ['result', needsDoctorToday(result)],
+    ['outstanding', outstanding.some(needsDoctorToday)],
     ['payment', subscription?.status === 'payment_failed'],
     ['order', canOrder && hasPaymentAttempt],
     ['result', result?.referral === 'soon' && isResultNewerThan(14, facts)],
+    ['outstanding', outstanding.some((set) => wasToldWithin(14, set, now))],
     ['kit', hasKit && needsCustomer(kit)],
     ['result', isResultNews(facts)],
     ['removed', recentlyRemoved(plan, toCalendarDate(now)).length > 0],
     // A same-day result can reach the phone before the pause that it causes.
-    ['today', plan?.status === 'active' && !isSameDay],
+    ['today', plan?.status === 'active' && !hasSameDayResult(facts)],
     ['kit', hasKit],
     ['glance', !canOrder || hasKit || result !== null],
+    ['outstanding', outstanding.length > 0],
     ['result', result !== null],
   ];
   const cards = priorities.filter(([, applies]) => applies).map(([card]) => card);

@@ -12,7 +12,7 @@ export function KitNotices({ kit }: { kit: Kit }): ReactNode {
       <Notice
         icon="time-outline"
         title={RESULTS_ARE_LATE}
-        message="We're sorry for the wait. You don't need to do anything. If you feel unwell, call your own GP or NHS 111."
+        message="We're sorry for the wait. You don't need to chase them. If you feel unwell, call your own GP or NHS 111."
       />
     );
   }

@@ -1,4 +1,5 @@
 import type { Instant } from '@rowan/core/calendar';
+import { needsClinicVisit } from '@rowan/core/clinics/booking';
 import { freeKitOffer, hasFailed, isRejected } from '@rowan/core/kits/free-kit';
 import type { Kit } from '@rowan/core/kits/kit';
 import { hasReached, KIT_STEPS, type KitStep } from '@rowan/core/kits/status';
@@ -56,9 +57,19 @@ export function awaitsAnswers(kit: Kit): boolean {
   return isUnderWay(kit) && hasReached(kit.status, 'collected') && !kit.answers;
 }
 
+/** It is waiting to be collected, posted, booked, taken to a clinic or replaced. */
+export function needsCustomer(kit: Kit): boolean {
+  if (needsClinicVisit(kit) || freeKitOffer(kit)?.kind === 'replacement') return true;
+  const isInHand = kit.status === 'delivered' || kit.status === 'collected';
+  return kit.collection === 'home' && isUnderWay(kit) && isInHand;
+}
+
 /** The kit that most needs its customer. The list is newest first. */
 export function currentKit(kits: Kit[]): Kit | undefined {
-  const newest = kits.find(({ status }) => status !== 'cancelled');
-  if (newest && freeKitOffer(newest)) return newest;
+  const [newest, previous] = kits.filter(({ status }) => status !== 'cancelled');
+  if (!newest || needsCustomer(newest) || freeKitOffer(newest)) return newest;
+  // A renewal orders the next kit whether or not the last one is finished with.
+  const isOnItsWay = !hasReached(newest.status, 'delivered');
+  if (isOnItsWay && previous && needsCustomer(previous)) return previous;
   return kits.find(isUnderWay) ?? newest;
 }

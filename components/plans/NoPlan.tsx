@@ -1,17 +1,19 @@
+import { needsDoctorToday } from '@rowan/core/results/outstanding';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Awaiting } from '@/components/ui/Awaiting';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useSynced } from '@/hooks/useSynced';
-import { latestResultStore } from '@/stores/results';
+import { latestResultStore, outstandingResultsStore } from '@/stores/results';
 import { subscriptionStore } from '@/stores/subscription';
 import { DoctorFirst } from './DoctorFirst';
 
 export function NoPlan(): ReactNode {
   const result = useSynced(latestResultStore);
+  const outstanding = useSynced(outstandingResultsStore) ?? [];
   const hasNeverOrdered = useSynced(subscriptionStore) === null;
   if (result === undefined) return <Awaiting store={latestResultStore} />;
-  if (result?.referral === 'same_day') return <DoctorFirst />;
+  if ([result, ...outstanding].some(needsDoctorToday)) return <DoctorFirst />;
 
   if (!result) {
     const build = { label: 'Build your first test', onPress: () => router.push('/builder') };

@@ -13,7 +13,7 @@ export function PausedNotice({ plan }: { plan: Plan }): ReactNode {
       <Notice
         tone="urgent"
         title="We've paused your plan"
-        message="One of your results needs a doctor, and that comes first. You can resume once a later result no longer needs same-day care."
+        message="One of your results needs a doctor, and that comes first. You can resume once a repeat of that test no longer needs same-day care."
         action={SEE_RESULTS}
       />
     );

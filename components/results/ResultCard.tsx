@@ -13,7 +13,7 @@ import { Tally } from './Tally';
 
 interface Props {
   set: ResultSet;
-  /** False once a later test is ready, when what this one asked for is history. */
+  /** False once a later test has taken its place, when what this one asked for is history. */
   isCurrent: boolean;
 }
 

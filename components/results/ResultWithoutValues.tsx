@@ -17,7 +17,7 @@ import { StatusBadge } from './StatusBadge';
 import { useFreeKitAction } from './useFreeKitAction';
 
 const AWAITING =
-  "There's nothing to do yet. We'll tell you when they're ready, usually within 48 hours of your sample reaching the lab.";
+  "We'll tell you when they're ready, usually within 48 hours of your sample reaching the lab. If you feel unwell, don't wait: call your own GP or NHS 111.";
 const RETEST =
   "The lab couldn't get a reliable reading from this one. That says nothing about your health, good or bad.";
 

@@ -1,5 +1,6 @@
 import { byPanel, type PanelResults } from '@rowan/core/results/by-panel';
 import { type HistoryPoint, lastKnownValues } from '@rowan/core/results/history';
+import { outstandingResults } from '@rowan/core/results/outstanding';
 import type { ResultSet } from '@rowan/core/results/result-set';
 import { type ReactNode, useMemo, useState } from 'react';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -20,6 +21,7 @@ type Item = ResultSet | PanelResults<HistoryPoint>;
 export function ResultsList({ sets }: { sets: ResultSet[] }): ReactNode {
   const [view, setView] = useState<'tests' | 'markers'>('tests');
   const newestReady = sets.findIndex(({ status }) => status === 'ready');
+  const outstanding = outstandingResults(sets);
   const hasValues = newestReady >= 0;
   const showsMarkers = hasValues && view === 'markers';
   const items = useMemo<Item[]>(
@@ -36,7 +38,10 @@ export function ResultsList({ sets }: { sets: ResultSet[] }): ReactNode {
         keyExtractor: (item) => ('id' in item ? item.id : item.name),
         renderItem: ({ item, index }) =>
           'id' in item ? (
-            <ResultCard set={item} isCurrent={!hasValues || index <= newestReady} />
+            <ResultCard
+              set={item}
+              isCurrent={!hasValues || index <= newestReady || outstanding.includes(item)}
+            />
           ) : (
             <PanelMarkers panel={item} />
           ),

@@ -14,11 +14,11 @@ function shareReport(set: ResultSet): Promise<void> {
   return shareDownload(`/results/${set.id}/pdf`, file);
 }
 
-export function VerdictCard({ set, isNewest }: { set: ResultSet; isNewest: boolean }): ReactNode {
+export function VerdictCard({ set, isCurrent }: { set: ResultSet; isCurrent: boolean }): ReactNode {
   const { kind, headline } = verdictOf(set);
   return (
     <FeatureCard
-      label={isNewest ? 'In short' : 'What we said at the time'}
+      label={isCurrent ? 'In short' : 'What we said at the time'}
       tone={VERDICT_TONES[kind]}
     >
       <Text variant="heading">{headline}</Text>

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { NO_ANSWERS } from '@rowan/core/kits/answers';
 import { lastKnownValues } from '@rowan/core/results/history';
+import { needsDoctorToday, outstandingResults } from '@rowan/core/results/outstanding';
 import { ACTION_CODES } from '../clinical/advice/actions';
 import { advise } from '../clinical/advice/advise';
 import { Clock } from '../platform/clock';
@@ -43,7 +44,9 @@ export class ReadersService {
     return {
       flags: new Map(lastKnownValues(sets).map(({ markerCode, flag }) => [markerCode, flag])),
       goals: profile.goals,
-      blockedActions: [...today.blockedActions, ...(latest?.blockedActions ?? [])],
+      blockedActions: outstandingResults(sets).some(needsDoctorToday)
+        ? ACTION_CODES
+        : [...today.blockedActions, ...(latest?.blockedActions ?? [])],
       actionCaution: today.actionCaution,
     };
   }

@@ -3,6 +3,7 @@ import { londonDate } from '@rowan/core/calendar';
 import type { Plan, PlanOption } from '@rowan/core/plans/plan';
 import type { Profile } from '@rowan/core/profile/profile';
 import type { Referral } from '@rowan/core/results/guidance';
+import { needsDoctorToday, outstandingResults } from '@rowan/core/results/outstanding';
 import { blockedActionsForProfile } from '../clinical/advice/advise';
 import { planOptions } from '../clinical/advice/plan-goals';
 import type { Executor, Transaction } from '../database/database';
@@ -78,7 +79,7 @@ export class PlanSafetyService {
     const history = await this.results.list(profile.userId, db);
     const deciding = [source, newest].filter((result) => result !== null);
     return {
-      isHeld: deciding.some(({ referral }) => referral === 'same_day'),
+      isHeld: [...deciding, ...outstandingResults(history)].some(needsDoctorToday),
       blockedActions: [
         ...deciding.flatMap(({ blockedActions }) => blockedActions),
         ...blockedActionsForProfile(profile, this.clock.now(), newest?.markers, history),

@@ -133,6 +133,18 @@ describe('a same-day result', () => {
     await expect(attempt).rejects.toThrow('doctor_first');
   });
 
+  test('a later test of other markers does not lift the hold', async () => {
+    const { customer } = await heldPlan();
+    await releasedResult(customer, { hba1c: 35 });
+    expect(await planOf(customer)).toMatchObject({ status: 'paused', isHeld: true });
+  });
+
+  test('no plan comes from a later test of other markers', async () => {
+    const { customer } = await heldPlan();
+    await releasedResult(customer, { hba1c: 35 });
+    await expect(startPlan(customer)).rejects.toThrow('doctor_first');
+  });
+
   test('after a calmer result the plan resumes, less what that result blocks', async () => {
     const { customer, plan } = await heldPlan();
     await releasedResult(customer, PLENTY_OF_VITAMIN_D);

@@ -24,6 +24,12 @@ export class ResultsController {
     return this.results.latest(customer.id);
   }
 
+  @Get('outstanding')
+  @Allow('customer')
+  outstanding(@Who() customer: Caller): Promise<ResultSet[]> {
+    return this.results.outstanding(customer.id);
+  }
+
   @Get(':id')
   @Allow('customer')
   get(@Who() customer: Caller, @IdParam() id: string): Promise<ResultSet> {

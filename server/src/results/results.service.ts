@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { outstandingResults } from '@rowan/core/results/outstanding';
 import { EMPTY_REPORT, type ResultSet } from '@rowan/core/results/result-set';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { Database, type Executor } from '../database/database';
@@ -55,6 +56,10 @@ export class ResultsService {
     const row = await this.newestReadyRow(this.db, userId);
     if (!row) throw notFound('result');
     return this.open(row.set);
+  }
+
+  async outstanding(userId: string): Promise<ResultSet[]> {
+    return outstandingResults(await this.list(userId));
   }
 
   /** The customer's newest ready result. */

@@ -7,7 +7,7 @@ import {
   releaseResult,
   SAMPLE_COMMENT,
 } from '@rowan/dev/harness/reviews';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { testServer } from '../../test/test-server';
 import { ResultsService } from './results.service';
 
@@ -78,4 +78,37 @@ test.each(['', '/pdf'])("another customer's result%s is not found", async (endin
   const { resultSetId } = await releasedResult(await newCustomer(world));
   const stranger = await newCustomer(world);
   expect((await stranger.send('GET', `/results/${resultSetId}${ending}`)).status).toBe(404);
+});
+
+describe('an earlier result that needs a doctor', () => {
+  async function afterSameDay(values = {}) {
+    const customer = await newCustomer(world);
+    return { customer, ...(await releasedResult(customer, { vitamin_d: 420, ...values })) };
+  }
+
+  test('is outstanding after a test of other markers', async () => {
+    const { customer, resultSetId } = await afterSameDay();
+    await releasedResult(customer, { hba1c: 35 });
+    expect(await customer.get('/results/outstanding')).toMatchObject([{ id: resultSetId }]);
+  });
+
+  test('is outstanding when the lab could not repeat its marker', async () => {
+    const { customer } = await afterSameDay();
+    await releasedResult(customer, { hba1c: 35, vitamin_d: { rejectReason: 'insufficient' } });
+    expect(await customer.get('/results/outstanding')).toHaveLength(1);
+  });
+
+  test('is settled by a repeat of the marker at fault alone', async () => {
+    const { customer } = await afterSameDay({ alt: 20 });
+    await releasedResult(customer, { vitamin_d: 140 });
+    expect(await customer.get('/results/outstanding')).toEqual([]);
+  });
+
+  test('gives way to any test taken over 90 days later', async () => {
+    await world.setClock('2027-01-06T09:00:00Z');
+    const { customer } = await afterSameDay();
+    await world.setClock('2027-04-08T09:00:00Z');
+    await releasedResult(customer, { hba1c: 35 });
+    expect(await customer.get('/results/outstanding')).toEqual([]);
+  });
 });

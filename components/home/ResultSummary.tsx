@@ -1,26 +1,27 @@
+import type { ResultSet } from '@rowan/core/results/result-set';
 import { verdictOf } from '@rowan/core/results/verdict';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Tally } from '@/components/results/Tally';
+import { VERDICT_TONES } from '@/components/results/tones';
 import { Column } from '@/components/ui/Column';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Text } from '@/components/ui/Text';
-import { useSynced } from '@/hooks/useSynced';
 import { useNow } from '@/services/clock';
-import { latestResultStore } from '@/stores/results';
 import { formatDay } from '@/utils/dates';
-import { Tally } from './Tally';
-import { VERDICT_TONES } from './tones';
 
-/** Home's card. It draws nothing until there is a released result. */
-export function LatestResultCard({ tinted }: { tinted?: boolean }): ReactNode {
-  const set = useSynced(latestResultStore);
+interface Props {
+  label: string;
+  set: ResultSet;
+  tinted: boolean;
+}
+
+export function ResultSummary({ label, set, tinted }: Props): ReactNode {
   const now = useNow();
-  if (!set) return null;
-
   const { kind, headline } = verdictOf(set);
   return (
     <FeatureCard
-      label="Newest result"
+      label={label}
       tone={tinted ? VERDICT_TONES[kind] : undefined}
       onPress={() => router.push(`/results/${set.id}`)}
     >
