@@ -7,7 +7,7 @@ import { tickClock } from './clock';
 import { sendQueue } from './sendQueue';
 
 /** What a synced store offers to the launch and to each refresh. */
-export interface Syncable {
+interface Syncable {
   isLarge: boolean;
   restore(): Promise<void>;
   catchUp(versions: Promise<SyncVersions>): Promise<void>;

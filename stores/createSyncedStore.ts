@@ -32,7 +32,7 @@ export interface Synced<Data> {
   error: unknown;
 }
 
-export interface SyncedStore<Data, Change = never> extends StoreApi<Synced<Data>> {
+interface SyncedStore<Data, Change = never> extends StoreApi<Synced<Data>> {
   /**
    * Sees a write through, and resolves once the store shows it: at once if `merge` can put the
    * reply in the data, and otherwise after a refresh.

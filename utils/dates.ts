@@ -38,3 +38,9 @@ export function formatMonth(when: When): string {
 export function formatWeekday(when: When): string {
   return format(toDate(when), 'EEEE');
 }
+
+/** "12:05", for minutes and seconds. */
+export function formatSeconds(seconds: number): string {
+  const whole = Math.floor(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}

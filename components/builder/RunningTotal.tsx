@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Figure } from '@/components/ui/Figure';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { countOf } from './wording';
+import { countOf } from '@/utils/countOf';
 
 function describe({ markerCodes, collection }: TestPackage): string {
   if (markerCodes.length === 0) return 'Choose at least one marker';

@@ -2,7 +2,7 @@ import type { TestPackage } from '@rowan/core/billing/order';
 import { canFillByFingerPrick, tubesFor } from '@rowan/core/markers/tubes';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { countOf } from './wording';
+import { countOf } from '@/utils/countOf';
 
 export function SampleNotice({
   markerCodes,

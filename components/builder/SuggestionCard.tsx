@@ -1,7 +1,7 @@
+import { listMarkers } from '@rowan/core/markers/format';
 import { suggestedCodes } from '@rowan/core/markers/suggestions';
 import { GOAL_NAMES } from '@rowan/core/profile/goals';
 import type { ReactNode } from 'react';
-import { listMarkers } from '@/components/kits/wording';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { FeatureCard } from '@/components/ui/FeatureCard';

@@ -1,4 +1,5 @@
 import { FREQUENCIES } from '@rowan/core/billing/order';
+import { COLLECTION_NAMES, FREQUENCY_NAMES } from '@rowan/core/billing/wording';
 import { CLINIC_FEE_PENCE } from '@rowan/core/markers/price';
 import { formatPence } from '@rowan/core/money';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { Chips } from '@/components/ui/Chips';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import type { TestChoices } from '@/stores/checkout';
 import { SampleNotice } from './SampleNotice';
-import { COLLECTION_NAMES, FREQUENCY_NAMES } from './wording';
 
 const COLLECTIONS = [
   {

@@ -1,14 +1,13 @@
 import type { Quote } from '@rowan/core/billing/order';
 import { firstRenewal, REMINDER_DAYS } from '@rowan/core/billing/schedule';
-import { howOften } from '@rowan/core/billing/wording';
+import { COLLECTION_NAMES, howOften } from '@rowan/core/billing/wording';
 import { londonDate } from '@rowan/core/calendar';
 import { getMarker, isCalculated, PANELS } from '@rowan/core/markers/catalogue';
+import { listMarkers } from '@rowan/core/markers/format';
 import { CLINIC_FEE_PENCE, pricePence } from '@rowan/core/markers/price';
 import { measuredCodes, reportedCodes } from '@rowan/core/markers/selection';
 import { formatPence, formatPounds } from '@rowan/core/money';
 import type { ReactNode } from 'react';
-import { COLLECTION_NAMES } from '@/components/builder/wording';
-import { listMarkers } from '@/components/kits/wording';
 import { Column } from '@/components/ui/Column';
 import { Divider } from '@/components/ui/Divider';
 import { FeatureCard } from '@/components/ui/FeatureCard';
@@ -19,7 +18,7 @@ import { formatDay } from '@/utils/dates';
 import { PriceLine } from './PriceLine';
 
 /** One line a panel keeps the longest order to a screenful. */
-function byPanel(markerCodes: string[]): string[][] {
+function paidCodesByPanel(markerCodes: string[]): string[][] {
   const measured = measuredCodes(markerCodes);
   return PANELS.map((panel) =>
     measured.filter((code) => getMarker(code).panel === panel.code),
@@ -36,7 +35,7 @@ export function OrderSummary({ choices, priceGbp }: Quote & { choices: TestChoic
   return (
     <FeatureCard label="Your test">
       <Column gap="sm">
-        {byPanel(markerCodes).map((codes) => (
+        {paidCodesByPanel(markerCodes).map((codes) => (
           <PriceLine
             key={codes[0]}
             label={listMarkers(codes)}

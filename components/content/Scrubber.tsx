@@ -7,7 +7,7 @@ import { TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { placeIn, useListening } from '@/stores/listening';
 import { type Episode, seek, usePhase } from '@/stores/player';
-import { formatPlace } from './wording';
+import { formatSeconds } from '@/utils/dates';
 
 export function Scrubber({ episode }: { episode: Episode }): ReactNode {
   const { colors } = useTheme();
@@ -15,8 +15,8 @@ export function Scrubber({ episode }: { episode: Episode }): ReactNode {
   const place = useListening((listening) => placeIn(episode.audioUrl, listening));
   // While the thumb is held, playback must not pull it away from the finger.
   const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
-  const elapsed = formatPlace(drag?.to ?? place);
-  const length = formatPlace(episode.audioSeconds);
+  const elapsed = formatSeconds(drag?.to ?? place);
+  const length = formatSeconds(episode.audioSeconds);
 
   function move(seconds: number): void {
     // A screen reader moves the thumb without holding it.

@@ -1,10 +1,10 @@
 import type { Kit } from '@rowan/core/kits/kit';
+import { listMarkers } from '@rowan/core/markers/format';
 import { NOT_REPORTED_WORDING } from '@rowan/core/markers/not-reported';
 import type { ReactNode } from 'react';
 import { Column } from '@/components/ui/Column';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Text } from '@/components/ui/Text';
-import { listMarkers } from './wording';
 
 export function FailureReasons({ kit: { failedMarkers } }: { kit: Kit }): ReactNode {
   const reasons = [...new Set(failedMarkers.map(({ reason }) => reason))];

@@ -1,6 +1,7 @@
 import type { Address } from '@rowan/core/address';
 import { freeKitOffer } from '@rowan/core/kits/free-kit';
 import type { Kit } from '@rowan/core/kits/kit';
+import { listMarkers } from '@rowan/core/markers/format';
 import { Redirect, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { AddressFields } from '@/components/address/AddressFields';
@@ -16,7 +17,6 @@ import { useSynced } from '@/hooks/useSynced';
 import { orderFreeKit } from '@/stores/kits';
 import { subscriptionStore } from '@/stores/subscription';
 import { showOnForm } from '@/utils/formErrors';
-import { listMarkers } from './wording';
 
 export function FreeKitForm({ kit }: { kit: Kit }): ReactNode {
   // Ordering uses the offer up a moment before this screen is left.

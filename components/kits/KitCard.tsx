@@ -10,7 +10,8 @@ import { useNow } from '@/services/clock';
 import { describeBestTime } from './bestTime';
 import { KitHeadline } from './KitHeadline';
 import { RESULTS_ARE_LATE } from './KitNotices';
-import { awaitsFingerPrick, milestonesOf } from './progress';
+import { milestonesOf } from './milestones';
+import { awaitsFingerPrick } from './progress';
 
 function newsOf(kit: Kit, now: Date): string | undefined {
   if (areResultsLate(kit, now)) return `${RESULTS_ARE_LATE}.`;

@@ -1,10 +1,10 @@
 import { formatAddress } from '@rowan/core/address';
 import { formatKitId } from '@rowan/core/kits/kit-id';
 import type { Kit } from '@rowan/core/kits/kit';
+import { listMarkers } from '@rowan/core/markers/format';
 import type { ReactNode } from 'react';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { listMarkers } from './wording';
 
 export function KitDetails({ kit }: { kit: Kit }): ReactNode {
   return (

@@ -10,7 +10,7 @@ import { RADII, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { useNow } from '@/services/clock';
 import { formatDayAndTime } from '@/utils/dates';
-import { type Milestone, milestonesOf } from './progress';
+import { type Milestone, milestonesOf } from './milestones';
 
 const SPOKEN_STATES = { done: 'done', next: 'next', later: 'to come', stopped: null };
 

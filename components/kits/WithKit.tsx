@@ -2,11 +2,7 @@ import type { Kit } from '@rowan/core/kits/kit';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { goBack } from '@/components/navigation/goBack';
-import { Awaiting } from '@/components/ui/Awaiting';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { useIsFresh } from '@/hooks/useIsFresh';
+import { MissingScreen } from '@/components/ui/MissingScreen';
 import { kitsStore } from '@/stores/kits';
 
 /** Finds the kit that the route names, and stands in for its screen until then. */
@@ -17,20 +13,13 @@ export function WithKit({ children }: { children: (kit: Kit) => ReactNode }): Re
 }
 
 function MissingKit(): ReactNode {
-  const isFresh = useIsFresh(kitsStore);
-
   return (
-    <Screen title="Your kit">
-      {isFresh ? (
-        <EmptyState
-          drawing="kit"
-          title="We couldn't find that kit"
-          message="Check that you're signed in with the email address that ordered it."
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      ) : (
-        <Awaiting store={kitsStore} />
-      )}
-    </Screen>
+    <MissingScreen
+      store={kitsStore}
+      screenTitle="Your kit"
+      drawing="kit"
+      title="We couldn't find that kit"
+      message="Check that you're signed in with the email address that ordered it."
+    />
   );
 }

@@ -1,9 +1,4 @@
-import { getMarker } from '@rowan/core/markers/catalogue';
 import type { Tube } from '@rowan/core/markers/tubes';
-
-export function listMarkers(markerCodes: readonly string[]): string {
-  return markerCodes.map((code) => getMarker(code).shortName).join(', ');
-}
 
 /** "yellow tube", or "second yellow tube" when one of that colour comes before it. */
 export function nameTube({ cap }: Tube, index: number, tubes: readonly Tube[]): string {

@@ -1,4 +1,4 @@
-/** The tabs in order. `name` is the route's file in `app/(tabs)`. */
+/** The tabs in order. `name` is the route's file in `app/(signed-in)/(tabs)`. */
 export const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },
   { name: 'results', title: 'Results', icon: 'water' },

@@ -2,9 +2,7 @@ import type { Plan } from '@rowan/core/plans/plan';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { openRoute } from '@/components/navigation/openRoute';
-import { Awaiting } from '@/components/ui/Awaiting';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { MissingScreen } from '@/components/ui/MissingScreen';
 import { useSynced } from '@/hooks/useSynced';
 import { plansStore } from '@/stores/plans';
 
@@ -15,16 +13,12 @@ export function WithPlan({ children }: { children: (plan: Plan) => ReactNode }):
   const plan = plans?.find((candidate) => candidate.id === id);
   if (plan) return children(plan);
   return (
-    <Screen title="Plan">
-      {plans ? (
-        <EmptyState
-          drawing="plan"
-          title="We couldn't find that plan"
-          action={{ label: 'See your plans', onPress: () => openRoute('/plan') }}
-        />
-      ) : (
-        <Awaiting store={plansStore} />
-      )}
-    </Screen>
+    <MissingScreen
+      store={plansStore}
+      screenTitle="Plan"
+      drawing="plan"
+      title="We couldn't find that plan"
+      action={{ label: 'See your plans', onPress: () => openRoute('/plan') }}
+    />
   );
 }

@@ -1,7 +1,7 @@
+import { listMarkers } from '@rowan/core/markers/format';
 import { NOT_REPORTED_WORDING } from '@rowan/core/markers/not-reported';
 import type { ResultSet } from '@rowan/core/results/result-set';
 import type { ReactNode } from 'react';
-import { listMarkers } from '@/components/kits/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

@@ -1,11 +1,11 @@
-import type { Change } from '@rowan/core/markers/change';
+import { type Change, CHANGE_NAMES } from '@rowan/core/markers/change';
 import { formatValueWithUnit } from '@rowan/core/markers/format';
 import type { IconName } from '@/components/ui/Icon';
 
 export const CHANGE_WORDING: Record<Change['kind'], { label: string; icon: IconName }> = {
-  real_rise: { label: 'A real rise', icon: 'trending-up' },
-  real_fall: { label: 'A real fall', icon: 'trending-down' },
-  within_variation: { label: 'Within normal variation', icon: 'swap-horizontal' },
+  real_rise: { label: CHANGE_NAMES.real_rise, icon: 'trending-up' },
+  real_fall: { label: CHANGE_NAMES.real_fall, icon: 'trending-down' },
+  within_variation: { label: CHANGE_NAMES.within_variation, icon: 'swap-horizontal' },
 };
 
 /** "Up 14 nmol/L", "Down 0.3" or "No change". */

@@ -1,7 +1,7 @@
 import type { Subscription } from '@rowan/core/billing/subscription';
+import { FREQUENCY_NAMES } from '@rowan/core/billing/wording';
 import { formatPounds } from '@rowan/core/money';
 import type { ReactNode } from 'react';
-import { FREQUENCY_NAMES } from '@/components/builder/wording';
 import { Column } from '@/components/ui/Column';
 import { ListGroup, listStyles } from '@/components/ui/ListGroup';
 import { Row } from '@/components/ui/Row';

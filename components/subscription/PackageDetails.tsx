@@ -1,11 +1,10 @@
 import { formatAddress } from '@rowan/core/address';
 import type { Subscription } from '@rowan/core/billing/subscription';
-import { howOften } from '@rowan/core/billing/wording';
+import { COLLECTION_NAMES, howOften } from '@rowan/core/billing/wording';
+import { listMarkers } from '@rowan/core/markers/format';
 import { reportedCodes } from '@rowan/core/markers/selection';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { COLLECTION_NAMES } from '@/components/builder/wording';
-import { listMarkers } from '@/components/kits/wording';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 

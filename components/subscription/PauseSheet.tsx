@@ -1,7 +1,7 @@
 import { LONGEST_PAUSE_MONTHS } from '@rowan/core/billing/actions';
 import { type ReactNode, useState } from 'react';
-import { countOf } from '@/components/builder/wording';
 import { Stepper } from '@/components/ui/Stepper';
+import { countOf } from '@/utils/countOf';
 import { ActionSheet, type ActionSheetProps } from './ActionSheet';
 
 export function PauseSheet(props: ActionSheetProps): ReactNode {

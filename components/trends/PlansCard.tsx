@@ -6,13 +6,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { RowLabel } from '@/components/ui/RowLabel';
 import { Text } from '@/components/ui/Text';
+import { countOf } from '@/utils/countOf';
 import { formatMonth } from '@/utils/dates';
 import type { PlanInSpan } from './plansInSpan';
 
 function describeTime({ periods }: PlanInSpan): string {
   const days = periods.reduce((sum, { from, to }) => sum + daysBetween(from, to) + 1, 0);
   const [start] = periods.map(({ from }) => formatMonth(from));
-  return `${days === 1 ? '1 day' : `${days} days`}, from ${start}`;
+  return `${countOf(days, 'day')}, from ${start}`;
 }
 
 export function PlansCard({ plans }: { plans: PlanInSpan[] }): ReactNode {

@@ -23,20 +23,18 @@ export function ListRow({ title, description, icon, value, danger, onPress }: Pr
   const { colors } = useTheme();
   const [busy, run] = useBusy(onPress);
   const content = (
-    <>
-      <RowLabel
-        leading={icon && <IconTile icon={icon} tone={danger ? 'urgent' : 'accent'} />}
-        title={title}
-        description={description}
-        color={danger ? 'urgent' : 'text'}
-      >
-        {typeof value === 'string' || typeof value === 'number' ? (
-          <Text color="muted">{value}</Text>
-        ) : (
-          value
-        )}
-      </RowLabel>
-    </>
+    <RowLabel
+      leading={icon && <IconTile icon={icon} tone={danger ? 'urgent' : 'accent'} />}
+      title={title}
+      description={description}
+      color={danger ? 'urgent' : 'text'}
+    >
+      {typeof value === 'string' || typeof value === 'number' ? (
+        <Text color="muted">{value}</Text>
+      ) : (
+        value
+      )}
+    </RowLabel>
   );
 
   if (!onPress) {

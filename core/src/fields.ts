@@ -27,6 +27,11 @@ export function optional(schema: z.ZodString): z.ZodType<string | null, string |
     .pipe(schema.nullable());
 }
 
+export function wholeNumber(least: number, most: number): z.ZodInt {
+  const message = `Enter a whole number from ${least} to ${most}.`;
+  return z.int(message).min(least, message).max(most, message);
+}
+
 export const email = z
   .string('Enter your email address.')
   .trim()

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { now } from '@/services/clock';
+import { formatSeconds } from '@/utils/dates';
 
 const WARMING_SECONDS = 120;
 const TICK_MS = 250;
@@ -22,9 +23,6 @@ interface Props {
 
 const secondsUntil = (end: Date): number =>
   Math.max(0, differenceInSeconds(end, now(), { roundingMethod: 'ceil' }));
-
-const asClock = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 export function WarmingTimer({ endsAt, onChange }: Props): ReactNode {
   const [, redraw] = useReducer((count: number) => count + 1, 0);
@@ -63,7 +61,7 @@ export function WarmingTimer({ endsAt, onChange }: Props): ReactNode {
         style={{ fontVariant: ['tabular-nums'] }}
         grow
       >
-        {secondsLeft > 0 ? asClock(secondsLeft) : FINISHED}
+        {secondsLeft > 0 ? formatSeconds(secondsLeft) : FINISHED}
       </Text>
       <IconButton variant="tinted" icon="refresh" label="Restart the timer" onPress={start} />
     </Row>

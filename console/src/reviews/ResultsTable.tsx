@@ -1,6 +1,6 @@
 import { Badge, Group, NativeSelect, Stack, Text } from '@mantine/core';
 import { getMarker } from '@rowan/core/markers/catalogue';
-import { changeBetween } from '@rowan/core/markers/change';
+import { CHANGE_NAMES, changeBetween } from '@rowan/core/markers/change';
 import { bandFor } from '@rowan/core/markers/flag';
 import { formatRange, formatUnit, formatValue } from '@rowan/core/markers/format';
 import { NOT_REPORTED_WORDING } from '@rowan/core/markers/not-reported';
@@ -14,12 +14,6 @@ import { formatDate } from '../ui/format';
 import { FLAG_LOOKS } from './flags';
 import { RangeBar } from './RangeBar';
 import type { Claim } from './useClaim';
-
-const CHANGES = {
-  real_rise: 'A real rise',
-  real_fall: 'A real fall',
-  within_variation: 'Within normal variation',
-};
 
 function Aside({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -101,7 +95,7 @@ function Earlier({ marker, sex }: { marker: ReviewedMarker; sex: Sex }): ReactNo
       ))}
       {change && (
         <Text size="xs" fw={500}>
-          {CHANGES[change.kind]}
+          {CHANGE_NAMES[change.kind]}
         </Text>
       )}
     </Stack>

@@ -1,4 +1,5 @@
 import { Badge, Divider } from '@mantine/core';
+import { COLLECTION_NAMES } from '@rowan/core/billing/wording';
 import type { Review } from '@rowan/core/reviews/review';
 import type { ReactNode } from 'react';
 import { Facts } from '../ui/Facts';
@@ -27,7 +28,7 @@ export function SamplePanel({ review }: { review: Review }): ReactNode {
     <Panel title="Sample and pre-test answers">
       <Facts
         facts={{
-          Method: sample.collection === 'home' ? 'Finger-prick at home' : 'Nurse at a clinic',
+          Method: COLLECTION_NAMES[sample.collection],
           Collected: sample.collectedAt ? formatDayAndTime(sample.collectedAt) : 'Not recorded',
           'Reached the lab': formatDayAndTime(sample.receivedAt),
           'Age on arrival': sample.ageHours === null ? 'Not known' : `${sample.ageHours} h`,

@@ -1,12 +1,10 @@
-import { Button } from '@mantine/core';
 import type { StaffMember } from '@rowan/core/staff/staff';
 import { type ReactNode, useState } from 'react';
 import { api } from '../api/client';
 import { useAction } from '../api/queries';
 import { ConfirmModal } from '../ui/ConfirmModal';
+import { RowButton } from '../ui/RowButton';
 import { MemberModal } from './MemberModal';
-
-const QUIET = { variant: 'subtle', size: 'compact-sm' };
 
 export function MemberActions({ member }: { member: StaffMember }): ReactNode {
   const [task, setTask] = useState<'edit' | 'reset' | 'disable' | null>(null);
@@ -20,20 +18,12 @@ export function MemberActions({ member }: { member: StaffMember }): ReactNode {
   return (
     <>
       {member.hasAuthenticator && (
-        <Button {...QUIET} onClick={() => setTask('reset')}>
-          Reset authenticator
-        </Button>
+        <RowButton onClick={() => setTask('reset')}>Reset authenticator</RowButton>
       )}
-      <Button {...QUIET} onClick={() => setTask('edit')}>
-        Edit
-      </Button>
-      <Button
-        {...QUIET}
-        w={68}
-        onClick={() => (member.disabled ? enable.mutate() : setTask('disable'))}
-      >
+      <RowButton onClick={() => setTask('edit')}>Edit</RowButton>
+      <RowButton w={68} onClick={() => (member.disabled ? enable.mutate() : setTask('disable'))}>
         {member.disabled ? 'Enable' : 'Disable'}
-      </Button>
+      </RowButton>
 
       {task === 'edit' && <MemberModal member={member} onClose={close} />}
       {task === 'reset' && (

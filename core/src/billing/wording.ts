@@ -1,7 +1,17 @@
-import type { Frequency } from './order';
+import type { Frequency, TestPackage } from './order';
+
+export const FREQUENCY_NAMES: Record<Frequency, string> = {
+  1: 'Every month',
+  2: 'Every 2 months',
+  3: 'Every 3 months',
+  6: 'Every 6 months',
+  12: 'Every year',
+};
+
+export const COLLECTION_NAMES: Record<TestPackage['collection'], string> = {
+  home: 'Finger-prick at home',
+  clinic: 'Nurse at a clinic',
+};
 
 /** Completes a sentence: "£48 every 3 months". */
-export function howOften(months: Frequency): string {
-  if (months === 1) return 'every month';
-  return months === 12 ? 'every year' : `every ${months} months`;
-}
+export const howOften = (months: Frequency): string => FREQUENCY_NAMES[months].toLowerCase();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Address, addressSchema } from '../address';
 import type { Instant } from '../calendar';
-import { calendarDate, line, optional } from '../fields';
+import { calendarDate, line, optional, wholeNumber } from '../fields';
 
 export const WEEKDAYS = [
   'monday',
@@ -37,11 +37,6 @@ const daySchema = z
     (periods) => periods.every(({ opens }, index) => opens >= (periods[index - 1]?.closes ?? '')),
     'These hours overlap.',
   );
-
-function wholeNumber(least: number, most: number): z.ZodInt {
-  const message = `Enter a whole number from ${least} to ${most}.`;
-  return z.int(message).min(least, message).max(most, message);
-}
 
 export const clinicDetailsSchema = z.object({
   name: line(80, "Enter the clinic's name."),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Instant } from '../calendar';
-import { line, optional, paragraph } from '../fields';
+import { line, optional, paragraph, wholeNumber } from '../fields';
 import { isMarkerCode } from '../markers/catalogue';
 import { GOALS } from '../profile/goals';
 import { CONTENT_TYPES } from './item';
@@ -12,11 +12,6 @@ const markdown = paragraph(20_000).refine(
   (text) => !isNestedTooDeep(text),
   'Nest lists and quotations at most 8 deep.',
 );
-
-const wholeNumber = (most: number): z.ZodNumber => {
-  const message = `Enter a whole number from 1 to ${most}.`;
-  return z.int(message).min(1, message).max(most, message);
-};
 
 const lines = z.array(line(500)).max(40, 'Use 40 lines or fewer.').default([]);
 const upload = z.string().regex(MEDIA_URL, 'Upload the file to Rowan.').nullable().default(null);
@@ -33,8 +28,8 @@ export const draftSchema = z.object({
   body: optional(markdown),
   imageUrl: upload,
   audioUrl: upload,
-  cookingMinutes: wholeNumber(1440).nullable().default(null),
-  servings: wholeNumber(24).nullable().default(null),
+  cookingMinutes: wholeNumber(1, 1440).nullable().default(null),
+  servings: wholeNumber(1, 24).nullable().default(null),
   ingredients: lines,
   steps: lines,
   sources: z

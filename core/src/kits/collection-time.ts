@@ -11,12 +11,12 @@ const FASTING_HOURS = 8;
 /** Finishing by three leaves time to catch an afternoon collection. */
 const DAYTIME = { from: 7, before: 15 };
 
-export interface CollectionWindow {
+interface CollectionWindow {
   from: Date;
   until: Date;
 }
 
-export interface CollectionTime extends CollectionWindow {
+interface CollectionTime extends CollectionWindow {
   /** The window after this one, when it is too late to start a fast for this one. */
   ifNotFasting: CollectionWindow | null;
 }

@@ -4,7 +4,7 @@ import type { Kit } from './kit';
 /** A free kit can fail too. Without a limit, reporting each one lost would give endless tests. */
 const MOST_FREE_KITS_PER_PAYMENT = 3;
 
-export interface FreeKitOffer {
+interface FreeKitOffer {
   /** A replacement is the whole kit again; a repeat is only the markers that failed. */
   kind: 'replacement' | 'repeat';
   markerCodes: string[];

@@ -12,6 +12,12 @@ export interface Change {
   percent: number;
 }
 
+export const CHANGE_NAMES: Record<Change['kind'], string> = {
+  real_rise: 'A real rise',
+  real_fall: 'A real fall',
+  within_variation: 'Within normal variation',
+};
+
 const exactValue = ({ value, comparator }: Reading): number | null => (comparator ? null : value);
 
 /**

@@ -41,3 +41,8 @@ export function formatRange({
   if (low) return `${low} or above`;
   return high ? `${high} or below` : 'No range';
 }
+
+/** "Vitamin D, Ferritin" */
+export function listMarkers(markerCodes: readonly string[]): string {
+  return markerCodes.map((code) => getMarker(code).shortName).join(', ');
+}

@@ -2,7 +2,7 @@ import { getMarker } from './catalogue';
 import type { PreparationCode } from './marker';
 import { reportedCodes } from './selection';
 
-export interface PreparationStep {
+interface PreparationStep {
   code: PreparationCode;
   title: string;
   text: string;

@@ -2,7 +2,7 @@ import { type CalendarDate, plusDays } from '../calendar';
 import { everyActionOf, type Plan, type PlanAction } from './plan';
 import { mondayOf, weekOf } from './ticks';
 
-export interface Progress {
+interface Progress {
   done: number;
   expected: number;
   /** A whole number, and 0 when nothing was expected. */

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar';
 
-export const MINIMUM_AGE = 18;
+const MINIMUM_AGE = 18;
 export const TOO_YOUNG = `You need to be ${MINIMUM_AGE} or older to use Rowan.`;
 
 /** Completed years. Someone born on 29 February has their birthday on 1 March in other years. */
