@@ -43,7 +43,7 @@ const EMPTY: Checkout = {
 
 const WALLET_UNREACHABLE = {
   code: 'wallet_unreachable',
-  message: 'We didn’t hear back from your wallet. Try again: you won’t be charged twice.',
+  message: "We didn't hear back from your wallet. Try again: you won't be charged twice.",
 };
 
 export const useCheckout = create<Checkout>(() => EMPTY);
@@ -80,7 +80,7 @@ async function pay(order: Order, priceGbp: number): Promise<Attempt> {
     await keep(null);
     throw new ApiError({
       code: 'payment_declined',
-      message: `${outcome.reason} You haven’t been charged.`,
+      message: `${outcome.reason} You haven't been charged.`,
     });
   }
   const paid = { id, order, paymentRef: outcome.paymentRef };

@@ -101,7 +101,7 @@ describe('devices', () => {
     await press(/Pixel 8/);
     await press('Sign out');
 
-    expect(await screen.findByText('You aren’t signed in anywhere else.')).toBeOnTheScreen();
+    expect(await screen.findByText("You aren't signed in anywhere else.")).toBeOnTheScreen();
     expect(await statusOf(lost)).toBe(401);
   });
 
@@ -160,7 +160,7 @@ describe('signing out', () => {
 
     await press('Sign out');
 
-    expect(await screen.findByText('1 change hasn’t been sent')).toBeOnTheScreen();
+    expect(await screen.findByText("1 change hasn't been sent")).toBeOnTheScreen();
   });
 });
 

@@ -86,6 +86,6 @@ describe('signing in again', () => {
 
     await signInAgain(customer);
 
-    expect(await screen.findByText('We’d take £48 for your next kit today.')).toBeOnTheScreen();
+    expect(await screen.findByText("We'd take £48 for your next kit today.")).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ const marker = (name) => screen.getByRole('checkbox', { name });
 describe('the builder', () => {
   beforeEach(async () => openApp(await newCustomer(world, { goals: ['energy'] }), '/builder'));
 
-  test('suggests markers for the customer’s goals', async () => {
+  test("suggests markers for the customer's goals", async () => {
     await press(/^Add these/);
     expect(marker(/^Ferritin/)).toBeChecked();
   });

@@ -113,7 +113,7 @@ describe('one payment and one kit are left by', () => {
     const { tally } = await readyToPay();
     await setPayments(world, { wallet: 'timeout' });
     await press(PAY);
-    await screen.findByText(/^We didn’t hear back from your wallet/);
+    await screen.findByText(/^We didn't hear back from your wallet/);
     await setPayments(world, { wallet: 'approve' });
     await press(PAY);
     await confirmation();
@@ -135,7 +135,7 @@ describe('one payment and one kit are left by', () => {
     const { tally } = await readyToPay();
     failNext('POST /orders');
     await press(PAY);
-    await screen.findByText('You’ve already paid');
+    await screen.findByText("You've already paid");
     await relaunchApp();
     await screen.findByText('Your order went through.');
     expect(await tally()).toEqual(ONE_OF_EACH);

@@ -42,7 +42,7 @@ test('two days before dispatch, the manager says why a delay is not offered', as
   const customer = await newSubscriber();
   await world.setClock('2027-02-13T12:00:00Z');
   await openApp(customer, '/subscription');
-  expect(screen.getByText(/can’t be delayed in the last 2 days/)).toBeVisible();
+  expect(screen.getByText(/can't be delayed in the last 2 days/)).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Delay/ })).toBeNull();
 });
 
@@ -98,7 +98,7 @@ test('offline, a pause is refused at once and keeps its length', async () => {
 test('cancelling names the refund first, and takes two taps', async () => {
   await openManager();
   await press('Cancel subscription');
-  expect(screen.getByText('We’ll refund £48')).toBeOnTheScreen();
+  expect(screen.getByText("We'll refund £48")).toBeOnTheScreen();
   await press('Yes, cancel it');
   expect(await screen.findByText('Cancelled')).toBeVisible();
 });

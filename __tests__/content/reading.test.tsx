@@ -78,7 +78,7 @@ test('an item that is withdrawn while it is open says so', async () => {
   await openApp(await newCustomer(world), `/content/${entry.id}`);
   await withdrawContent(world, entry);
   await returnToApp();
-  expect(screen.getByText('This isn’t available')).toBeVisible();
+  expect(screen.getByText("This isn't available")).toBeVisible();
 });
 
 test('a feed that failed to load can be tried again', async () => {

@@ -17,7 +17,7 @@ test('what is stored cannot be read from the disk', async () => {
   expect(row + Buffer.from(row, 'base64')).not.toContain('ferritin');
 });
 
-test('a value too large for one of Android’s rows comes back whole', async () => {
+test("a value too large for one of Android's rows comes back whole", async () => {
   await entry.write(THREE_MEGABYTES);
 
   expect((await entry.read()) === THREE_MEGABYTES).toBe(true);

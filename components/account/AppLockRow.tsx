@@ -7,7 +7,7 @@ import { setAppLock, useAppLock } from '@/stores/appLock';
 
 async function change(isOn: boolean): Promise<void> {
   if (await services().screenLock.isSetUp()) await setAppLock(isOn);
-  else toast('Set a passcode in your phone’s settings first.', 'caution');
+  else toast("Set a passcode in your phone's settings first.", 'caution');
 }
 
 export function AppLockRow(): ReactNode {

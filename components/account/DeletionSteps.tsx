@@ -18,7 +18,7 @@ export function DeletionSteps({ purgeDay }: { purgeDay: string }): ReactNode {
     .filter(({ status }) => status === 'ordered')
     .reduce((sum, { priceGbp }) => sum + toPence(priceGbp), 0);
   const refund =
-    owed > 0 ? ` We refund the ${formatPence(owed)} you paid for what we haven’t sent.` : '';
+    owed > 0 ? ` We refund the ${formatPence(owed)} you paid for what we haven't sent.` : '';
 
   return (
     <>
@@ -26,7 +26,7 @@ export function DeletionSteps({ purgeDay }: { purgeDay: string }): ReactNode {
         <ListRow
           icon="log-out-outline"
           title="Today"
-          description="You’re signed out on every device. Payments stop, and no more kits are sent."
+          description="You're signed out on every device. Payments stop, and no more kits are sent."
         />
         <ListRow
           icon="arrow-undo-outline"
@@ -44,7 +44,7 @@ export function DeletionSteps({ purgeDay }: { purgeDay: string }): ReactNode {
         <Notice
           tone="caution"
           title="You have a test under way"
-          message="A kit we’ve already sent isn’t refunded. If a result needs attention before your account is erased, a GP will still call you."
+          message="A kit we've already sent isn't refunded. If a result needs attention before your account is erased, a GP will still call you."
         />
       )}
     </>

@@ -32,8 +32,8 @@ export function DeviceList({ devices, onChange }: Props): ReactNode {
     <>
       <Text color="muted">
         {others.length > 0
-          ? 'If you don’t recognise a device, or no longer have it, tap it to sign it out.'
-          : 'You aren’t signed in anywhere else.'}
+          ? "If you don't recognise a device, or no longer have it, tap it to sign it out."
+          : "You aren't signed in anywhere else."}
       </Text>
       <ListGroup title="This device">
         {devices.filter(({ isCurrent }) => isCurrent).map(rowFor)}

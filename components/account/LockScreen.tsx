@@ -24,7 +24,7 @@ export function LockScreen({ isLocked }: { isLocked: boolean }): ReactNode {
           <Intro
             align="center"
             title="Rowan is locked"
-            message="Unlock it as you unlock your phone. If you can’t, sign out and we’ll email you a code to get back in."
+            message="Unlock it as you unlock your phone. If you can't, sign out and we'll email you a code to get back in."
           />
         )}
       </Column>

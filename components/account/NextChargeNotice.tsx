@@ -20,7 +20,7 @@ export function NextChargeNotice(): ReactNode {
     <Notice
       icon="card-outline"
       title="Your subscription would carry on"
-      message={`We’d take ${formatPounds(subscription.priceGbp)} for your next kit ${when}.`}
+      message={`We'd take ${formatPounds(subscription.priceGbp)} for your next kit ${when}.`}
     />
   );
 }

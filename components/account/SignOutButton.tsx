@@ -26,7 +26,7 @@ export function SignOutButton({ variant }: { variant: 'secondary' | 'quiet' }): 
           <Notice
             tone="caution"
             title={
-              unsent === 1 ? '1 change hasn’t been sent' : `${unsent} changes haven’t been sent`
+              unsent === 1 ? "1 change hasn't been sent" : `${unsent} changes haven't been sent`
             }
             message="Anything unsent is lost when you sign out. To keep it, go online first."
           />

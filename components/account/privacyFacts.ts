@@ -7,7 +7,7 @@ export const PRIVACY_FACTS = [
       {
         title: 'Your health details',
         description:
-          'Your profile, address, chosen tests, results, advice, plans and saved reading. They’re encrypted in our records and on this phone.',
+          "Your profile, address, chosen tests, results, advice, plans and saved reading. They're encrypted in our records and on this phone.",
       },
       {
         title: 'What runs your account',

@@ -24,7 +24,7 @@ export function MarkerRow({
 
   function toggle(): void {
     if (!checked) onChange(withMarkers(chosen, [code]));
-    else if (isFree) toast(`${shortName} comes free with the markers you’ve chosen.`, 'info');
+    else if (isFree) toast(`${shortName} comes free with the markers you've chosen.`, 'info');
     else onChange(withoutMarkers(chosen, [code]));
   }
 

@@ -23,7 +23,7 @@ export function SampleNotice({
     return (
       <Notice
         icon="water"
-        message={`You’ll fill ${countOf(tubeCount, 'small tube')}. The app guides you through it.`}
+        message={`You'll fill ${countOf(tubeCount, 'small tube')}. The app guides you through it.`}
       />
     );
   }
@@ -31,7 +31,7 @@ export function SampleNotice({
     <Notice
       tone="caution"
       title="We recommend a clinic"
-      message={`This test needs ${tubeCount} tubes, which is more than most people can fill from a finger. If a tube is short, some markers can’t be tested.`}
+      message={`This test needs ${tubeCount} tubes, which is more than most people can fill from a finger. If a tube is short, some markers can't be tested.`}
       action={{ label: 'Switch to a clinic', onPress: onChooseClinic }}
     />
   );

@@ -44,7 +44,7 @@ export function TestOptions({ choices, onChange }: Props): ReactNode {
       <SampleNotice {...choices} onChooseClinic={() => onChange({ collection: 'clinic' })} />
       <Chips
         label="How often would you like to test?"
-        hint="You pay for each kit as it’s sent. Change, pause or cancel at any time."
+        hint="You pay for each kit as it's sent. Change, pause or cancel at any time."
         options={FREQUENCY_OPTIONS}
         value={choices.frequencyMonths}
         onChange={(frequencyMonths) => onChange({ frequencyMonths })}

@@ -73,8 +73,8 @@ export function CheckoutForm({ choices, startingAddress }: Props): ReactNode {
     <Screen title="Checkout" footer={payment}>
       {isInterrupted && (
         <Notice
-          title="You’ve already paid"
-          message="We still need to confirm this order. You won’t be charged again."
+          title="You've already paid"
+          message="We still need to confirm this order. You won't be charged again."
         />
       )}
       <OrderSummary choices={shown} priceGbp={priceGbp} />

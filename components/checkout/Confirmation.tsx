@@ -56,7 +56,7 @@ export function Confirmation({ subscription, kit }: PlacedOrder): ReactNode {
         <ListRow
           icon="pulse-outline"
           title="A GP reviews your results"
-          description="They’re usually ready within 48 hours of your sample reaching the lab."
+          description="They're usually ready within 48 hours of your sample reaching the lab."
         />
       </ListGroup>
     </Screen>

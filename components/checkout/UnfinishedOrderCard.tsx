@@ -14,8 +14,8 @@ export function UnfinishedOrderCard(): ReactNode {
 
   return (
     <Notice
-      title="Your order isn’t finished"
-      message="Pick up where you left off. You won’t be charged twice."
+      title="Your order isn't finished"
+      message="Pick up where you left off. You won't be charged twice."
       action={{ label: 'Go to checkout', onPress: () => router.push('/checkout') }}
     />
   );

@@ -53,7 +53,7 @@ export function ContentReader({ item }: { item: ContentItem }): ReactNode {
         </ListGroup>
       )}
       <Text variant="caption" color="muted" align="center">
-        This is general information. It doesn’t replace the GP’s comment on your results, or advice
+        This is general information. It doesn't replace the GP's comment on your results, or advice
         from your own doctor.
       </Text>
     </Screen>

@@ -21,7 +21,7 @@ const PHASE_NAMES: Record<Phase, string> = {
   cueing: 'Loading…',
   playing: 'Now playing',
   paused: 'Paused',
-  failed: 'Couldn’t be played',
+  failed: "Couldn't be played",
 };
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE };

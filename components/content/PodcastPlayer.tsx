@@ -17,7 +17,7 @@ const SPEEDS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({
   spoken: `${value} times speed`,
 }));
 
-const FAILED = 'This episode couldn’t be played. Press play to try again.';
+const FAILED = "This episode couldn't be played. Press play to try again.";
 const FAILED_OFFLINE =
   "You're offline. Save an episode while you have a connection, and it will play anywhere.";
 

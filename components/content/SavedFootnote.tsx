@@ -5,7 +5,7 @@ export function SavedFootnote(): ReactNode {
   return (
     <Text variant="caption" color="muted" align="center">
       Saved items are kept on this phone. One leaves the list if we withdraw it, or while its advice
-      doesn’t suit your results.
+      doesn't suit your results.
     </Text>
   );
 }

@@ -10,7 +10,7 @@ export function HelpToday(): ReactNode {
   return (
     <>
       <Text>
-        At least one result needs prompt attention, even if you feel well. If you haven’t had care
+        At least one result needs prompt attention, even if you feel well. If you haven't had care
         for it yet, get help now.
       </Text>
       <ListGroup>

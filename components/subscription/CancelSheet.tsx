@@ -15,7 +15,7 @@ export function CancelSheet(props: ActionSheetProps): ReactNode {
       {...props}
       request={{ action: 'cancel' }}
       title="Cancel your subscription?"
-      message="It ends today, and you won’t be charged again."
+      message="It ends today, and you won't be charged again."
       confirmLabel="Yes, cancel it"
       doneMessage="Your subscription is cancelled."
     >
@@ -23,14 +23,14 @@ export function CancelSheet(props: ActionSheetProps): ReactNode {
         {refund > 0 && (
           <ListRow
             icon="card-outline"
-            title={`We’ll refund ${formatPence(refund)}`}
-            description="What you’ve paid for hasn’t been sent yet, so we’ll stop it."
+            title={`We'll refund ${formatPence(refund)}`}
+            description="What you've paid for hasn't been sent yet, so we'll stop it."
           />
         )}
         <ListRow
           icon="pulse-outline"
           title="You keep your results"
-          description="Any kit we’ve already sent will still be tested."
+          description="Any kit we've already sent will still be tested."
         />
       </ListGroup>
     </ActionSheet>

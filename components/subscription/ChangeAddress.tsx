@@ -35,7 +35,7 @@ export function ChangeAddress({ subscription }: { subscription: Subscription }):
   return (
     <Screen title="Delivery address" footer={footer}>
       <Text color="muted">
-        We’ll use this from your next kit, with no change to its date or price. A kit you’ve already
+        We'll use this from your next kit, with no change to its date or price. A kit you've already
         paid for still goes to the old address.
       </Text>
       <AddressFields form={form} />

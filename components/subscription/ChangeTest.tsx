@@ -25,7 +25,7 @@ export function ChangeTest({ subscription, firstStep }: Props): ReactNode {
           subscription={subscription}
           request={{ action: 'change', ...choices }}
           title="Change your test"
-          message="You pay nothing today. A kit you’ve already paid for stays as it is."
+          message="You pay nothing today. A kit you've already paid for stays as it is."
           confirmLabel="Save changes"
           doneMessage="Your changes apply from your next kit."
           onClose={() => setChoices(null)}

@@ -20,7 +20,7 @@ function factsOf(subscription: Subscription, now: Date): Record<string, string> 
     ...(pausedUntil && { 'Pause ends': formatDay(pausedUntil, now) }),
     'Next kit':
       subscription.status === 'payment_failed'
-        ? 'Once it’s paid for'
+        ? "Once it's paid for"
         : formatDay(nextDispatch, now),
     'You pay then': formatPounds(priceGbp),
     'After that': FREQUENCY_NAMES[frequencyMonths],

@@ -11,7 +11,7 @@ export function PauseSheet(props: ActionSheetProps): ReactNode {
       {...props}
       request={{ action: 'pause', months, from: props.subscription.nextDispatch }}
       title="Take a break"
-      message="You pay nothing while paused. A kit you’ve already paid for still comes."
+      message="You pay nothing while paused. A kit you've already paid for still comes."
       confirmLabel={`Pause for ${countOf(months, 'month')}`}
       doneMessage="Your subscription is paused."
     >

@@ -16,8 +16,8 @@ function whatNext(subscription: Subscription, now: Date): string {
     (date) => date && formatDay(date, now),
   );
   return next === last
-    ? `We’ll try once more on ${last}. If that fails, your subscription will end.`
-    : `We’ll try again on ${next}. If it’s still unpaid on ${last}, your subscription will end.`;
+    ? `We'll try once more on ${last}. If that fails, your subscription will end.`
+    : `We'll try again on ${next}. If it's still unpaid on ${last}, your subscription will end.`;
 }
 
 /** For Home and the manager. It draws nothing unless a renewal was declined. */
@@ -29,7 +29,7 @@ export function PaymentFailedCard(): ReactNode {
   const price = formatPounds(subscription.priceGbp);
   const retry = (): Promise<void> =>
     actOnSubscription(subscription.id, { action: 'retry' }).then(
-      () => toast(`You paid ${price}. We’re getting your kit ready.`),
+      () => toast(`You paid ${price}. We're getting your kit ready.`),
       (error) => toast(messageOf(error), 'urgent'),
     );
 
@@ -37,7 +37,7 @@ export function PaymentFailedCard(): ReactNode {
     <Notice
       tone="urgent"
       icon="card"
-      title={`We couldn’t take ${price}`}
+      title={`We couldn't take ${price}`}
       message={`${subscription.declineReason} ${whatNext(subscription, now)}`}
     >
       <Button compact label="Retry now" onPress={retry} />

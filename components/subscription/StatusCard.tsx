@@ -19,20 +19,20 @@ function describe(subscription: Subscription, now: Date): { headline: string; de
 
   if (status === 'cancelled') {
     const cause = declineReason
-      ? 'Your subscription ended because we couldn’t take a payment. '
+      ? "Your subscription ended because we couldn't take a payment. "
       : '';
     return {
       headline: 'None planned',
-      detail: `${cause}You won’t be charged again, and your results stay in the app.`,
+      detail: `${cause}You won't be charged again, and your results stay in the app.`,
     };
   }
   if (status === 'payment_failed') {
-    return { headline: 'On hold', detail: `We’ll send it as soon as ${price} is paid.` };
+    return { headline: 'On hold', detail: `We'll send it as soon as ${price} is paid.` };
   }
   const pause = pausedUntil ? ` Your pause ends on ${formatDay(pausedUntil, now)}.` : '';
   return {
     headline: formatDay(subscription.nextDispatch, now),
-    detail: `You pay ${price} when it’s sent, then ${howOften(subscription.frequencyMonths)}.${pause}`,
+    detail: `You pay ${price} when it's sent, then ${howOften(subscription.frequencyMonths)}.${pause}`,
   };
 }
 
@@ -50,7 +50,7 @@ export function StatusCard({ subscription }: { subscription: Subscription }): Re
       </Text>
       {comingKit && (
         <TextButton
-          label="Track the kit that’s already ordered"
+          label="Track the kit that's already ordered"
           onPress={() => router.push(`/kits/${comingKit.id}`)}
         />
       )}

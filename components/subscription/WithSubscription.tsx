@@ -24,7 +24,7 @@ export function WithSubscription({ title, children }: Props): ReactNode {
         <EmptyState
           drawing="kit"
           title="No subscription yet"
-          message="Choose what to test and how often, and we’ll post you a kit."
+          message="Choose what to test and how often, and we'll post you a kit."
           action={{ label: 'Build your first test', onPress: () => router.push('/builder') }}
         />
       ) : (

@@ -34,7 +34,7 @@ export function PlansCard({ plans }: { plans: PlanInSpan[] }): ReactNode {
         </Row>
       ))}
       <Text variant="small" color="muted">
-        Seasons, illness and medicines move results too, so a graph can’t show whether a plan caused
+        Seasons, illness and medicines move results too, so a graph can't show whether a plan caused
         a change.
       </Text>
     </FeatureCard>

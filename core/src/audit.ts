@@ -8,11 +8,11 @@ export const AUDIT_ACTIONS = {
   lab_values_followed_up: 'Followed up urgent lab values',
   lab_message_rerun: 'Ran a lab message again',
   lab_message_dismissed: 'Dismissed a lab message',
-  lab_code_mapped: 'Mapped a lab’s code',
-  lab_code_removed: 'Removed a lab’s code',
+  lab_code_mapped: "Mapped a lab's code",
+  lab_code_removed: "Removed a lab's code",
   partner_added: 'Added a lab or shipper',
-  partner_key_replaced: 'Replaced a lab’s or shipper’s key',
-  partner_key_disabled: 'Disabled a lab’s or shipper’s key',
+  partner_key_replaced: "Replaced a lab's or shipper's key",
+  partner_key_disabled: "Disabled a lab's or shipper's key",
 
   kit_marked_lost: 'Marked a kit as lost in the post',
 

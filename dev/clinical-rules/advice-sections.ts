@@ -103,7 +103,7 @@ export const insightSection = paragraphs(
       link.id,
       link.when.words,
       link.markers.map((code) => getMarker(code).shortName).join(', '),
-      `**${link.title}.** ${link.says} {the customer’s values} ${link.outlook}`,
+      `**${link.title}.** ${link.says} {the customer's values} ${link.outlook}`,
       link.source,
     ]),
   ),

@@ -17,7 +17,7 @@ export interface Charge {
   refundedPence: Pence;
 }
 
-const NOT_YOURS: Declined = { declined: true, reason: 'We couldn’t find that payment.' };
+const NOT_YOURS: Declined = { declined: true, reason: "We couldn't find that payment." };
 
 /**
  * Any reference is a good payment unless it holds a test token (docs/billing.md lists them).

@@ -18,7 +18,7 @@ export default function ContentItemScreen(): ReactNode {
       {items ? (
         <EmptyState
           drawing="sprig"
-          title="This isn’t available"
+          title="This isn't available"
           message="We may have withdrawn it, or its advice may not suit your results."
           action={{ label: 'See your picks', onPress: () => router.dismissTo('/content') }}
         />

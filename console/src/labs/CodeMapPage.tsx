@@ -15,7 +15,7 @@ import { RowButton } from '../ui/RowButton';
 import { AS_NOTE, CodeModal } from './CodeModal';
 
 const COLUMNS: Record<string, (mapping: CodeMapping) => ReactNode> = {
-  'The lab’s code': ({ labCode }) => (
+  "The lab's code": ({ labCode }) => (
     <Text inherit fw={600}>
       {labCode}
     </Text>
@@ -34,7 +34,7 @@ export function CodeMapPage(): ReactNode {
   return (
     <Page
       title={lab ? `Codes from ${lab.name}` : 'Codes'}
-      description="What this lab’s own test codes mean. LOINC and SNOMED CT codes for Rowan’s markers need no entry."
+      description="What this lab's own test codes mean. LOINC and SNOMED CT codes for Rowan's markers need no entry."
       actions={
         lab && (
           <Button leftSection={<IconPlus size={18} />} onClick={() => setEditing({})}>
@@ -49,7 +49,7 @@ export function CodeMapPage(): ReactNode {
           <EmptyState
             icon={IconArrowsExchange}
             title="No codes mapped yet"
-            text="Add them from the lab’s test list, or map each one when a message is held for it."
+            text="Add them from the lab's test list, or map each one when a message is held for it."
           />
         }
       >

@@ -41,8 +41,8 @@ export function MessageCard({ message, actions, remedyFor, nextStep }: Props): R
           facts={{
             From: lab.name,
             Received: formatDayAndTime(receivedAt),
-            'Lab’s order number': kitId ? null : orderId,
-            'Lab’s message number': messageId,
+            "Lab's order number": kitId ? null : orderId,
+            "Lab's message number": messageId,
             'Why it was dismissed': dismissal,
           }}
         />

@@ -48,7 +48,7 @@ test('a dismissed message is listed with its reason', async () => {
   expect(await textOf(card)).toContain('Sent again by the lab');
 });
 
-test('a new lab’s key is shown, works, and passes axe', async () => {
+test("a new lab's key is shown, works, and passes axe", async () => {
   const page = await open('operations', '/partners');
   await click(page, 'Add a lab or shipper');
   await page.getByLabel('Name').fill('Second Sample Lab');
@@ -59,7 +59,7 @@ test('a new lab’s key is shown, works, and passes axe', async () => {
   expect(await axeFaults(page)).toEqual([]);
 });
 
-test.each(['Disable', 'New key'])('"%s" stops a lab’s key from working', async (button) => {
+test.each(['Disable', 'New key'])('"%s" stops a lab\'s key from working', async (button) => {
   const lab = await newLab(world);
   const page = await open('operations', '/partners');
   await click(page.getByRole('row', { name: lab.name }), button);
@@ -67,19 +67,19 @@ test.each(['Disable', 'New key'])('"%s" stops a lab’s key from working', async
   expect(await statusWith(lab.client)).toBe(401);
 });
 
-test('a code added to a lab’s map is listed, and passes axe', async () => {
+test("a code added to a lab's map is listed, and passes axe", async () => {
   const lab = await newLab(world);
   const page = await open('operations', '/partners');
   await page.getByRole('row', { name: lab.name }).getByRole('link').click();
   await click(page, 'Add a code');
-  await page.getByRole('textbox', { name: 'The lab’s code' }).fill(' k/1 ');
+  await page.getByRole('textbox', { name: "The lab's code" }).fill(' k/1 ');
   await page.getByLabel('What it means').selectOption('note');
   await submitDialog(page);
   expect(await textOf(page.getByRole('row', { name: 'K/1' }))).toContain('Not a Rowan marker');
   expect(await axeFaults(page)).toEqual([]);
 });
 
-test('removing a lab’s last code leaves its map empty', async () => {
+test("removing a lab's last code leaves its map empty", async () => {
   const lab = await newLab(world);
   await lab.map('U&E', null);
   const page = await open('operations', `/partners/${lab.id}/codes`);
@@ -101,7 +101,7 @@ test('a GP goes from the queue to a held same-day value and records the call', a
   expect(await textOf(page.getByRole('heading', { level: 2 }))).toBe('Nothing to follow up');
 });
 
-test('the review page shows the lab’s note as text', async () => {
+test("the review page shows the lab's note as text", async () => {
   const { kit, lab, review } = await kitAtLab(world);
   await lab.send(hl7(obr(kit.id), vitaminD(60), 'NTE|1||<b>Slightly</b> haemolysed'));
   const page = await open('gp', `/reviews/${(await review()).resultSetId}`);

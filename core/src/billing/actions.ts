@@ -43,11 +43,11 @@ export const subscriptionActionSchema = z.discriminatedUnion(
 export type SubscriptionAction = z.infer<typeof subscriptionActionSchema>;
 
 const REFUSALS = {
-  subscription_cancelled: 'This subscription has been cancelled, so it can’t be changed.',
+  subscription_cancelled: "This subscription has been cancelled, so it can't be changed.",
   dispatch_moved: 'The date of your next kit has already changed. Check it before you go on.',
   already_paused: 'Your subscription is paused. Resume it first.',
-  not_paused: 'Your subscription isn’t paused.',
-  too_late_to_delay: `A kit can’t be delayed in the last ${DELAY_CUT_OFF_DAYS} days before it is sent. You can still pause or cancel.`,
+  not_paused: "Your subscription isn't paused.",
+  too_late_to_delay: `A kit can't be delayed in the last ${DELAY_CUT_OFF_DAYS} days before it is sent. You can still pause or cancel.`,
   nothing_to_retry: 'Your payments are up to date.',
 };
 

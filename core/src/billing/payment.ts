@@ -1,7 +1,7 @@
 import type { Instant } from '../calendar';
 
 export const PAYMENTS_NOT_SET_UP =
-  'Payments are not set up yet, so we can’t take your order. You have not been charged.';
+  "Payments are not set up yet, so we can't take your order. You have not been charged.";
 
 export interface Declined {
   declined: true;

@@ -50,7 +50,7 @@ test('the difference is exact in decimal', () => {
   expect(changeBetween(reading('ldl', 3.8), reading('ldl', 3.4), 'male').difference).toBe(-0.4);
 });
 
-test('a figure from studies of men says nothing about a woman’s testosterone', () => {
+test("a figure from studies of men says nothing about a woman's testosterone", () => {
   expect(
     changeBetween(reading('testosterone', 0.8), reading('testosterone', 1.8), 'female'),
   ).toBeNull();

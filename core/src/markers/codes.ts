@@ -5,7 +5,7 @@ const CHOOSE_ONE = 'Choose at least one marker.';
 const LONGEST_CODE = 40;
 
 export const markerCode = z
-  .string('Give each marker’s code as text.')
+  .string("Give each marker's code as text.")
   .trim()
   .toLowerCase()
   .refine((code): boolean => isMarkerCode(code), {

@@ -18,7 +18,7 @@ test.each([
   expect(flagFor({ markerCode, comparator, value }, rangeFor(markerCode, 'female'))).toBe(flag);
 });
 
-test('a woman’s testosterone gets none of the bands meant for men', () => {
+test("a woman's testosterone gets none of the bands meant for men", () => {
   expect(bandFor({ markerCode: 'testosterone', value: 1, comparator: null }, 'female')).toBeNull();
 });
 

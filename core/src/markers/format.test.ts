@@ -18,6 +18,6 @@ test.each([
   ['tsh', '0.27 to 4.20'],
   ['total_cholesterol', '5.0 or below'],
   ['hdl', '1.2 or above'],
-])('a woman’s range for %s reads "%s"', (markerCode, text) => {
+])('a woman\'s range for %s reads "%s"', (markerCode, text) => {
   expect(formatRange({ markerCode, ...rangeFor(markerCode, 'female') })).toBe(text);
 });

@@ -50,13 +50,13 @@ const STEPS: PreparationStep[] = [
   },
   {
     code: 'morning',
-    title: 'Collect between 7 and 11 am',
+    title: 'Collect between 7am and 11am',
     text: 'Some levels drift through the day. If you work nights, collect soon after you wake.',
   },
   {
     code: 'before_thyroid_dose',
     title: 'Sample first, thyroid tablet after',
-    text: 'If you take thyroid medicine, collect your sample just before that day’s dose, then have it as usual.',
+    text: "If you take thyroid medicine, collect your sample just before that day's dose, then have it as usual.",
   },
 ];
 

@@ -51,7 +51,7 @@ export const scenes: Scenes = {
 
   async 'checkout-interrupted'(stage) {
     await stage.page.route('**/orders', (route) => route.abort());
-    await payUntil(stage, 'You’ve already paid');
+    await payUntil(stage, "You've already paid");
   },
 
   confirmed: (stage) => payUntil(stage, 'Your kit is ordered'),

@@ -135,7 +135,7 @@ describe('money', () => {
     expect(chargesTo(server, card)).toMatchObject([{ amountPence: 4800, refundedPence: 4800 }]);
     expect((await subjectsTo(customer.email)).slice(0, 2)).toEqual([
       'Your Rowan account has been deleted',
-      'We’ve refunded £48',
+      "We've refunded £48",
     ]);
   });
 

@@ -22,7 +22,7 @@ export function ordered(subscription: Subscription): Message {
   return {
     ...ABOUT_SUBSCRIPTION,
     title: 'Your order is confirmed',
-    body: `You paid ${price(subscription)} and we’re getting your kit ready. After this it’s ${price(subscription)} ${howOften(subscription.frequencyMonths)}, from ${day(subscription.nextDispatch)}. You can change, pause or cancel at any time.`,
+    body: `You paid ${price(subscription)} and we're getting your kit ready. After this it's ${price(subscription)} ${howOften(subscription.frequencyMonths)}, from ${day(subscription.nextDispatch)}. You can change, pause or cancel at any time.`,
   };
 }
 
@@ -30,7 +30,7 @@ export function reminder(subscription: Subscription): Message {
   return {
     ...ABOUT_SUBSCRIPTION,
     title: 'Your next kit is coming up',
-    body: `We’ll charge ${price(subscription)} on ${day(subscription.nextDispatch)} and send your kit. Until then you can change, pause or cancel in the app.`,
+    body: `We'll charge ${price(subscription)} on ${day(subscription.nextDispatch)} and send your kit. Until then you can change, pause or cancel in the app.`,
   };
 }
 
@@ -38,7 +38,7 @@ export function renewed(subscription: Subscription, payment: PaymentRow): Messag
   return {
     ...ABOUT_PAYMENT,
     title: 'Payment received',
-    body: `You paid ${amount(payment)} and we’re getting your kit ready. ${nextPayment(subscription)}`,
+    body: `You paid ${amount(payment)} and we're getting your kit ready. ${nextPayment(subscription)}`,
   };
 }
 
@@ -49,24 +49,24 @@ export function declined(subscription: Subscription, payment: PaymentRow): Messa
     return {
       ...ABOUT_SUBSCRIPTION,
       title: 'Your subscription has ended',
-      body: `We still couldn’t take ${amount(payment)}, so we’ve cancelled your subscription. You owe nothing, your results stay in the app, and you can order again whenever you like.`,
+      body: `We still couldn't take ${amount(payment)}, so we've cancelled your subscription. You owe nothing, your results stay in the app, and you can order again whenever you like.`,
     };
   }
   const isLastWarning = nextRetry === lastTry;
   const whatNext = isLastWarning
-    ? `We’ll try once more on ${day(lastTry)}. If that fails, your subscription will end.`
-    : `We’ll try again on ${day(nextRetry)}.`;
+    ? `We'll try once more on ${day(lastTry)}. If that fails, your subscription will end.`
+    : `We'll try again on ${day(nextRetry)}.`;
   return {
     ...ABOUT_SUBSCRIPTION,
-    title: isLastWarning ? 'Your subscription is about to end' : 'Your payment didn’t go through',
-    body: `We couldn’t take ${amount(payment)} for your next kit. ${declineReason} ${whatNext} You can also retry now in the app.`,
+    title: isLastWarning ? 'Your subscription is about to end' : "Your payment didn't go through",
+    body: `We couldn't take ${amount(payment)} for your next kit. ${declineReason} ${whatNext} You can also retry now in the app.`,
   };
 }
 
 export function delayed(subscription: Subscription): Message {
   return {
     ...ABOUT_SUBSCRIPTION,
-    title: 'You’ve delayed your next kit',
+    title: "You've delayed your next kit",
     body: nextPayment(subscription),
   };
 }
@@ -91,14 +91,14 @@ export function cancelled(): Message {
   return {
     ...ABOUT_SUBSCRIPTION,
     title: 'Your subscription is cancelled',
-    body: 'You won’t be charged again. Any kit we’ve already sent will still be tested, and your results stay in the app.',
+    body: "You won't be charged again. Any kit we've already sent will still be tested, and your results stay in the app.",
   };
 }
 
 export function refunded(payment: PaymentRow): Message {
   return {
     ...ABOUT_PAYMENT,
-    title: `We’ve refunded ${amount(payment)}`,
+    title: `We've refunded ${amount(payment)}`,
     body: `${payment.reason} The money goes back to the card you paid with, and can take a few working days to show.`,
   };
 }

@@ -159,7 +159,7 @@ test('an edit after a charge that never arrived is charged once, at the new pric
   expect(chargesTo(server, card).map((charge) => charge.amountPence)).toEqual([4800, 8300]);
 });
 
-test('a renewal’s reference cannot buy an order', async () => {
+test("a renewal's reference cannot buy an order", async () => {
   const { customer } = await dueSubscriber();
   await world.runJobs();
   const paymentRef = [...gateway.charges.keys()].at(-1);

@@ -75,7 +75,7 @@ export class OrdersService {
     if ('declined' in outcome) return;
     await this.db.transaction(async (tx) => {
       await this.subscriptions.lockCustomer(tx, payment.userId);
-      await this.refunds.forUnused(tx, payment, outcome, 'We couldn’t finish your order.');
+      await this.refunds.forUnused(tx, payment, outcome, "We couldn't finish your order.");
     });
   }
 
@@ -120,7 +120,7 @@ export class OrdersService {
     taken: Approved,
   ): Promise<string | null> {
     if (payer.isLeaving) return accountLeaving().message;
-    if (taken.amountPence !== amountPence) return 'The amount paid didn’t match the price.';
+    if (taken.amountPence !== amountPence) return "The amount paid didn't match the price.";
     if (!(await this.profiles.find(userId, tx))) return 'We need your health profile first.';
     const latest = await this.subscriptions.latest(tx, userId);
     return isLive(latest) ? 'You already have a subscription.' : null;
@@ -138,7 +138,7 @@ export class OrdersService {
     if (!subscriptionId || !kitId) {
       throw conflict(
         'order_refunded',
-        `${reason} Nothing was ordered, and you’ll get a full refund.`,
+        `${reason} Nothing was ordered, and you'll get a full refund.`,
       );
     }
     return {

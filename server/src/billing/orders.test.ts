@@ -24,7 +24,7 @@ async function refundedTo(card: string) {
   return chargesTo(server, card).map((charge) => charge.refundedPence);
 }
 
-test('markers come with their price and the range for the customer’s sex', async () => {
+test("markers come with their price and the range for the customer's sex", async () => {
   const customer = await newCustomer(world, { sexAtBirth: 'male' });
   expect(await customer.get('/markers')).toEqual(
     expect.arrayContaining([
@@ -153,7 +153,7 @@ describe('a confirmed payment that ends in no order is refunded', () => {
   test('when the amount is wrong', async () => {
     const order = paidOrder({ paymentRef: 'wrong-amount' });
     await expect(orderKit(await newCustomer(world), order)).rejects.toThrow(
-      'didn’t match the price',
+      "didn't match the price",
     );
     expect(await refundedTo(order.paymentRef)).toEqual([4700]);
   });

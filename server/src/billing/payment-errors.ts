@@ -4,7 +4,7 @@ import type { Log } from '../platform/log';
 export function accountLeaving(): ApiError {
   return conflict(
     'deletion_requested',
-    'We can’t take a payment while your account is being deleted.',
+    "We can't take a payment while your account is being deleted.",
   );
 }
 
@@ -20,7 +20,7 @@ export async function answerOf<Answer>(call: Promise<Answer>, log: Log): Promise
     log.warn({ err }, 'The payment gateway did not answer');
     throw unavailable(
       'payments_unreachable',
-      'We couldn’t reach the payment service. Try again in a moment: you won’t be charged twice.',
+      "We couldn't reach the payment service. Try again in a moment: you won't be charged twice.",
     );
   }
 }

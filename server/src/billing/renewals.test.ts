@@ -105,7 +105,7 @@ describe('a declined renewal', () => {
     expect(await renewals()).toEqual(ONE_RENEWAL);
   });
 
-  test('keeps its three retries when the customer’s own is declined', async () => {
+  test("keeps its three retries when the customer's own is declined", async () => {
     const { act, subscription } = await declinedOn15February();
     expect(await act({ action: 'retry' })).toMatchObject({ status: 402 });
     expect(await subscription()).toMatchObject({ declines: 1, nextRetry: '2027-02-16' });

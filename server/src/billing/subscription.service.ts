@@ -128,7 +128,7 @@ export class SubscriptionService {
     if (subscription.status !== 'payment_failed') return subscription;
     throw conflict(
       'payment_unanswered',
-      'We’re still waiting to hear about the last try. Try again in an hour.',
+      "We're still waiting to hear about the last try. Try again in an hour.",
     );
   }
 }

@@ -120,7 +120,7 @@ describe('cancelling', () => {
   });
 
   test.each(['unreachable', 'timeout'] as const)(
-    'refunds once after the gateway’s fault “%s” clears',
+    "refunds once after the gateway's fault “%s” clears",
     async (renewals) => {
       const { act, card } = await newSubscriber(server);
       await setPayments(world, { renewals });

@@ -5,7 +5,7 @@ import { resultsOf } from '../../test/clinical';
 import { FORMULAS } from './formulas';
 import { buildKitResults } from './kit-results';
 
-test('a rejected marker keeps its range and the lab’s reason', () => {
+test("a rejected marker keeps its range and the lab's reason", () => {
   expect(resultsOf({ alt: 'haemolysed' })).toEqual([
     {
       markerCode: 'alt',
@@ -39,7 +39,7 @@ test('an HDL of zero leaves the ratio unreported', () => {
   });
 });
 
-test('our own eGFR stands in place of the lab’s', () => {
+test("our own eGFR stands in place of the lab's", () => {
   const [, egfr] = resultsOf({ creatinine: 70, egfr: '>90' }, { sex: 'male', age: 30 });
 
   expect(egfr).toMatchObject({ value: 120, comparator: null });

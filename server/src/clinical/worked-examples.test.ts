@@ -98,7 +98,7 @@ describe('a lab value', () => {
       [85, 'µmol/L', 'high', null, 'none'],
     ],
     [
-      'testosterone of 230 ng/dL just reaches a man’s range',
+      "testosterone of 230 ng/dL just reaches a man's range",
       ['testosterone', 230, 'ng/dL', 'male'],
       [8.0, 'nmol/L', 'normal', 'borderline', 'none'],
     ],

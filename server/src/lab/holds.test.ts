@@ -38,7 +38,7 @@ test.each([
   expect(await lab.openMessages()).toMatchObject([{ status: 'held', causes: [{ kind }] }]);
 });
 
-test('a message for an unknown kit is held under the lab’s own number', async () => {
+test("a message for an unknown kit is held under the lab's own number", async () => {
   const lab = await newLab(world);
   await lab.send(hl7(obr('ORDER-77'), vitaminD(60)));
   expect(await lab.openMessages()).toMatchObject([
@@ -113,7 +113,7 @@ describe('with several people in one request', () => {
     expect(await draft()).toBeNull();
   });
 
-  test('an order whose sample is another kit’s is held', async () => {
+  test("an order whose sample is another kit's is held", async () => {
     const [one, other] = await twoKits();
     await one.lab.send(hl7(obr(one.kit.id), vitaminD(60), segment('SPM', { 2: other.kit.id })));
     expect(await one.lab.openMessages()).toMatchObject([{ causes: [{ kind: 'several_kits' }] }]);

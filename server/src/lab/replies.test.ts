@@ -119,7 +119,7 @@ test('a format that Rowan does not read is refused', async () => {
   expect(reply.status).toBe(415);
 });
 
-test('a shipper’s key cannot send results', async () => {
+test("a shipper's key cannot send results", async () => {
   const reply = await sendTo(await world.as('shipper'), '/lab/results', hl7());
   expect(reply.status).toBe(403);
 });

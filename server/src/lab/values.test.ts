@@ -63,7 +63,7 @@ describe('a value', () => {
     expect(await draft()).toEqual({ vitamin_d: 75 });
   });
 
-  test('that the lab calculated gives way to Rowan’s own formula', async () => {
+  test("that the lab calculated gives way to Rowan's own formula", async () => {
     const { kit, lab, draft } = await kitAtLab(world, ['non_hdl']);
     await lab.send(labMessage(kit, { total_cholesterol: 5, hdl: 1.5, non_hdl: 3.7 }));
     expect(await draft()).toMatchObject({ non_hdl: 3.5 });
@@ -80,9 +80,9 @@ test.each([
   ['a note on a value', 'NTE|1||Slightly haemolysed', /Vitamin D.*: Slightly haemolysed/],
   ['a marker that was not ordered', cholesterol(6.1), /not ordered: 6.1 mmol\/L/],
   ['a value that a correction outranks', vitaminD(20, 'C'), /later answer stands: 60/],
-  ['the lab’s own calculation', obx('egfr', '>90', 'MLMIN'), /own calculation: >90 MLMIN/],
+  ["the lab's own calculation", obx('egfr', '>90', 'MLMIN'), /own calculation: >90 MLMIN/],
   ['a comment with a code of its own', obx('COM^Comment', 'Run twice', '', 'F', 'TX'), /Run twice/],
-  ['a comment under the marker’s code', obx('vitamin_d', 'Run twice', '', 'F', 'FT'), /Run twice/],
+  ["a comment under the marker's code", obx('vitamin_d', 'Run twice', '', 'F', 'FT'), /Run twice/],
 ])('the GP is shown %s', async (_, extra, note) => {
   const { kit, lab, review } = await kitAtLab(world);
   await lab.send(hl7(obr(kit.id), vitaminD(60), extra));
@@ -106,7 +106,7 @@ describe('a rejection', () => {
     ['words in place of the value', [vitaminD('Haemolysed')], 'haemolysed'],
     ['status X and a note', [vitaminD('', 'X'), 'NTE|1||Insufficient sample'], 'insufficient'],
     ['"see note"', [vitaminD('See note'), 'NTE|1||Over 72 hours old'], 'too_old'],
-    ['the sample’s reject reason', [vitaminD('', 'X'), segment('SPM', { 21: 'RC' })], 'clotted'],
+    ["the sample's reject reason", [vitaminD('', 'X'), segment('SPM', { 21: 'RC' })], 'clotted'],
     ['status X alone', [vitaminD('', 'X')], 'unsuitable'],
   ])('by %s fails that marker and passes the rest to the GP', async (_, segments, reason) => {
     const { kit, lab, draft } = await kitAtLab(world, BOTH);
@@ -131,13 +131,13 @@ describe('a rejection', () => {
     expect(await customer.get('/kits')).toMatchObject([{ status: 'rejected' }]);
   });
 
-  test('of a kit’s only tube, with no observations, rejects the kit', async () => {
+  test("of a kit's only tube, with no observations, rejects the kit", async () => {
     const { kit, lab, customer } = await kitAtLab(world, BOTH);
     await lab.send(hl7(obr(kit.id, { status: 'X' }), segment('SPM', { 21: 'RH^Hemolysis' })));
     expect(await customer.get('/kits')).toMatchObject([{ status: 'rejected' }]);
   });
 
-  test('of an order for one marker leaves the other tube’s alone', async () => {
+  test("of an order for one marker leaves the other tube's alone", async () => {
     const { kit, lab, draft } = await kitAtLab(world, ['vitamin_d', 'hba1c']);
     await lab.send(hl7(obr(kit.id, { status: 'X', code: '59261-8' }), 'NTE|1||Clotted'));
     await lab.send(hl7(obr(kit.id), vitaminD(60)));

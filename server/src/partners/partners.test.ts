@@ -17,7 +17,7 @@ async function statusWith(key: string) {
   return (await new Client(world.url, key).send('POST', '/lab/results/check', message)).status;
 }
 
-test('a new lab’s key works at once', async () => {
+test("a new lab's key works at once", async () => {
   expect(await statusWith((await addLab()).key)).toBe(200);
 });
 

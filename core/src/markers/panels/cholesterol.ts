@@ -20,7 +20,7 @@ export const CHOLESTEROL: MarkerFacts[] = [
       { code: 'healthy', wording: 'Healthy range', upTo: 5 },
       { code: 'raised', wording: 'Raised', upTo: 7.5 },
       { code: 'possible_inherited', wording: 'High enough to be inherited', upTo: 9 },
-      { code: 'specialist_range', wording: 'Needs a specialist’s view', upTo: null },
+      { code: 'specialist_range', wording: "Needs a specialist's view", upTo: null },
     ],
     pricePence: 1900,
     tube: 'serum',
@@ -98,7 +98,7 @@ export const CHOLESTEROL: MarkerFacts[] = [
     bands: [
       { code: 'healthy', wording: 'Healthy range', upTo: 4 },
       { code: 'raised', wording: 'Raised', upTo: 7.5 },
-      { code: 'specialist_range', wording: 'Needs a specialist’s view', upTo: null },
+      { code: 'specialist_range', wording: "Needs a specialist's view", upTo: null },
     ],
     pricePence: 0,
     tube: 'serum',
@@ -117,7 +117,7 @@ export const CHOLESTEROL: MarkerFacts[] = [
     meaning: {
       low: NO_LOWER_LIMIT,
       normal: 'Your level is within the everyday limit. If you had fasted, 1.7 or less is ideal.',
-      high: 'A recent meal, sugary food and alcohol can all raise them. Very high levels need a GP’s attention.',
+      high: "A recent meal, sugary food and alcohol can all raise them. Very high levels need a GP's attention.",
     },
     unit: 'mmol/L',
     decimals: 1,

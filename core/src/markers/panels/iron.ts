@@ -81,7 +81,7 @@ export const IRON: MarkerFacts[] = [
     code: 'transferrin_saturation',
     name: 'Transferrin saturation',
     shortName: 'Transferrin saturation',
-    description: 'How full your blood’s iron carriers are.',
+    description: "How full your blood's iron carriers are.",
     explanation:
       'We divide your iron by your iron-binding capacity to see what share of the room is in use.',
     meaning: {

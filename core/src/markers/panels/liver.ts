@@ -31,7 +31,7 @@ export const LIVER: MarkerFacts[] = [
     shortName: 'ALP',
     description: 'An enzyme from your bile ducts and bones.',
     explanation:
-      'ALP is made mainly in the liver’s bile ducts and in bone, so it is read alongside your other liver results.',
+      "ALP is made mainly in the liver's bile ducts and in bone, so it is read alongside your other liver results.",
     meaning: {
       low: 'A low ALP is seldom a problem by itself. Mention it to a GP if it stays low or your bones ache.',
       normal: 'This result does not point to a problem with bile flow or bone turnover.',
@@ -103,7 +103,7 @@ export const LIVER: MarkerFacts[] = [
     explanation:
       'Albumin holds fluid in your blood vessels and carries hormones and medicines around the body.',
     meaning: {
-      low: 'Albumin can fall with inflammation, poor nutrition, or liver or kidney trouble. It is worth a GP’s look.',
+      low: "Albumin can fall with inflammation, poor nutrition, or liver or kidney trouble. It is worth a GP's look.",
       normal: 'You have the expected amount of this protein.',
       high: 'This most often means that you were short of fluid when you took the sample.',
     },

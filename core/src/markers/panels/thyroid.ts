@@ -58,7 +58,7 @@ export const THYROID: MarkerFacts[] = [
     code: 'ft3',
     name: 'Free triiodothyronine (FT3)',
     shortName: 'Free T3',
-    description: 'The active form of your thyroid’s hormone.',
+    description: "The active form of your thyroid's hormone.",
     explanation:
       'Your body turns T4 into T3, which is the form that acts on cells. It is most useful when TSH is low.',
     meaning: {

@@ -116,7 +116,7 @@ describe('earlier results', () => {
 });
 
 describe('insights', () => {
-  test('an insight sets the customer’s own habit beside their own numbers', () => {
+  test("an insight sets the customer's own habit beside their own numbers", () => {
     const { insights } = guidanceFor({ ggt: 80, alt: 30 }, { alcoholUnitsWeek: 22 });
 
     expect(textOf(insights, 'I01')).toMatch(

@@ -29,8 +29,8 @@ const FIGURE_WORDS = {
   age: 'age',
   bmi: 'BMI',
   units: 'weekly alcohol in units',
-  month: 'the sample’s month',
-  hour: 'the sample’s hour',
+  month: "the sample's month",
+  hour: "the sample's hour",
 };
 
 function joinWords(parts: Condition[], joiner: string): string {

@@ -35,7 +35,7 @@ test('a weight action tells a woman who may be pregnant to ask first', () => {
   });
 });
 
-test('a man’s low ferritin is not presented as something for a plan to fix', () => {
+test("a man's low ferritin is not presented as something for a plan to fix", () => {
   expect(optionFor('energy', guidanceFor({ ferritin: 20 }, { sex: 'male' })).reason).toBeNull();
 });
 

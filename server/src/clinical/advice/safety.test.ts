@@ -162,7 +162,7 @@ test('no action uses forbidden wording', () => {
   ).toBeUndefined();
 });
 
-test('no marker’s explanation uses forbidden wording', () => {
+test("no marker's explanation uses forbidden wording", () => {
   const texts = MARKERS.flatMap(({ description, explanation, meaning }) => [
     description,
     explanation,

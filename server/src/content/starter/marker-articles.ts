@@ -99,7 +99,7 @@ Your red cells take about three months to be replaced, so an earlier test shows 
   },
   {
     artwork: 'liver',
-    title: 'What liver tests can and can’t tell you',
+    title: "What liver tests can and can't tell you",
     summary: 'ALT, GGT and the others, and why the pattern says more than any one of them.',
     whenHigh: ['alt', 'ggt', 'alp', 'bilirubin', ...PROTEINS],
     whenLow: ['alp', ...PROTEINS],
@@ -156,7 +156,7 @@ Biotin, found in many hair and nail products, can give false readings. So can a 
   {
     artwork: 'alarm-clock',
     title: 'Testosterone: why timing is everything',
-    summary: 'The hour, your breakfast and last night’s sleep can all move the result.',
+    summary: "The hour, your breakfast and last night's sleep can all move the result.",
     whenHigh: TESTOSTERONE,
     whenLow: TESTOSTERONE,
     goals: ['hormones'],
@@ -235,7 +235,7 @@ One result doesn't mean kidney disease, which is diagnosed over three months or 
   },
   {
     artwork: 'flame',
-    title: 'CRP: your body’s smoke alarm',
+    title: "CRP: your body's smoke alarm",
     summary: 'It tells you that there is inflammation somewhere, but not where or why.',
     whenHigh: ['hs_crp'],
     goals: ['heart', 'fitness'],

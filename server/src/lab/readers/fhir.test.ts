@@ -43,7 +43,7 @@ test('two reports that each contain "#a" keep their own', () => {
   ]);
 });
 
-test('a panel’s members belong to the panel’s report, and the panel is left out', () => {
+test("a panel's members belong to the panel's report, and the panel is left out", () => {
   const panel = observation('panel', {
     valueQuantity: undefined,
     hasMember: [{ reference: 'Observation/a' }],

@@ -106,12 +106,12 @@ test.each([
   expect(firstIn(Buffer.from(text, 'latin1'), type)?.unit).toBe('µmol/L');
 });
 
-test('an order’s numbers come from its ORC, OBR and SPM', () => {
+test("an order's numbers come from its ORC, OBR and SPM", () => {
   const [order] = ordersIn(hl7('ORC|RE|FROM-ORC', obr(''), TSH, segment('SPM', { 2: 'TUBE&Lab' })));
   expect(order?.ids).toEqual(['LAB-1', 'FROM-ORC', 'TUBE']);
 });
 
-test('an observation after a new patient does not join the last patient’s order', () => {
+test("an observation after a new patient does not join the last patient's order", () => {
   const orders = ordersIn(hl7('PID|1||A', obr('KIT'), TSH, 'PID|2||B', TSH));
   expect(orders[1]).toMatchObject({ ids: [], observations: [{ code: '3016-3' }] });
 });

@@ -24,7 +24,7 @@ const WORDING: Record<CauseKind, (subject: string) => string> = {
   unclear_rejection: (subject) => `${subject}: it is unclear what the lab rejected, or why.`,
   conflicting_values: (marker) => `${marker}: the message gives answers that disagree.`,
   unmarked_change: (marker) =>
-    `${marker}: it differs from the lab’s last answer, and is not marked as a later correction.`,
+    `${marker}: it differs from the lab's last answer, and is not marked as a later correction.`,
   other_lab: (marker) => `${marker}: another lab has already given a different answer.`,
   missing_marker: (marker) => `${marker}: it was ordered, and has no final result yet.`,
   preliminary_report: () => 'The lab has not yet marked its report as final.',

@@ -14,7 +14,7 @@ export type Donor = Pick<KitSample, 'sex' | 'age' | 'answers'>;
 function whyUnused({ markerCode, observation, use }: Finding): string {
   if (use === 'result') return 'unused as a later answer stands';
   if (isProse(observation)) return 'comment';
-  return markerCode && isCalculated(markerCode) ? 'the lab’s own calculation' : 'not ordered';
+  return markerCode && isCalculated(markerCode) ? "the lab's own calculation" : 'not ordered';
 }
 
 function isStale({ use, markerCode, outcome }: Finding, answers: Answers): boolean {

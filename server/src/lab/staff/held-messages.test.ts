@@ -122,7 +122,7 @@ test.each(['gp', 'editor', 'lab'] as const)(
   },
 );
 
-test('operations are emailed about a lab’s first held message only', async () => {
+test("operations are emailed about a lab's first held message only", async () => {
   const emailCount = () =>
     world.runJobs().then(async () => (await world.mailTo('operations@example.com')).length);
   const lab = await newLab(world);
@@ -146,7 +146,7 @@ describe('a stored message', () => {
   test.each([
     [27, 2],
     [28, 1],
-  ])('that is nobody’s leaves, after %i days, %i of the lab’s two', async (days, left) => {
+  ])("that is nobody's leaves, after %i days, %i of the lab's two", async (days, left) => {
     const { lab } = await heldForItsCode();
     await lab.send(hl7(obr('UNKNOWN'), vitaminD(60)));
     await world.advanceClock({ days, minutes: 1 });

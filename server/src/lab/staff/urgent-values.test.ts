@@ -45,7 +45,7 @@ test('a same-day value for an unknown kit reaches the GP with its own order numb
   expect(await urgentFrom(lab)).toMatchObject([{ orderId: 'URGENT' }]);
 });
 
-test('no customer is named beside a value that may be someone else’s', async () => {
+test("no customer is named beside a value that may be someone else's", async () => {
   const other = await kitAtLab(world);
   const { path } = await sent(vitaminD(420), `SPM|1|${other.kit.id}`);
   expect(await gp.get(path)).toMatchObject({ customer: null });
@@ -97,7 +97,7 @@ test('operations cannot read the values', async () => {
   expect((await operations.send('GET', path)).status).toBe(403);
 });
 
-test('a GP’s follow-up is shown to whoever reviews the finished result', async () => {
+test("a GP's follow-up is shown to whoever reviews the finished result", async () => {
   const { path, lab, kit, review } = await sent(vitaminD(420));
   await gp.post(`${path}/outcome`, { note: 'Called. Stopping supplements.' });
   await lab.send(hl7(obr(kit.id), cholesterol(4)));

@@ -38,7 +38,7 @@ export const HORMONES_RULES: Rule[] = [
       any(figure('hour', '<', MORNING.from), figure('hour', '>=', MORNING.before), not(fasted)),
     ),
     about: ['testosterone'],
-    says: 'Testosterone reads lower after food and outside the morning, which may have affected this sample. Collect your next one between 7 and 11 am, before you eat.',
+    says: 'Testosterone reads lower after food and outside the morning, which may have affected this sample. Collect your next one between 7am and 11am, before you eat.',
     gp: 'none',
     source: 'BSSM',
     status: 'checked',

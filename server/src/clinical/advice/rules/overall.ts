@@ -67,7 +67,7 @@ export const OVERALL_RULES: Rule[] = [
   {
     id: 'R59',
     when: anyFlagged,
-    says: 'A result outside its range is not a diagnosis. The GP’s comment explains what yours may mean for you.',
+    says: "A result outside its range is not a diagnosis. The GP's comment explains what yours may mean for you.",
     gp: 'none',
     source: 'NHS-BLOOD-TESTS',
     status: 'unchecked product choice',
