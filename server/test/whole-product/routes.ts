@@ -3,6 +3,8 @@ import { METHOD_METADATA, PATH_METADATA, ROUTE_ARGS_METADATA } from '@nestjs/com
 import { RouteParamtypes } from '@nestjs/common/enums/route-paramtypes.enum.js';
 import { MetadataScanner, ModulesContainer } from '@nestjs/core';
 import type { Role } from '@rowan/core/roles';
+import type { FastifyInstance, RouteOptions } from 'fastify';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { posix } from 'node:path';
 import type { z } from 'zod';
 import type { ThrowawayServer } from '../../../dev/server/throwaway-server';
@@ -46,23 +48,28 @@ function schemasByRoute(modules: ModulesContainer) {
 
 /** Every route that the production server gives its router, with the schemas that validate it. */
 export async function routesOf({ app, fakes }: ThrowawayServer): Promise<Route[]> {
-  const production = await createServer(app.get(Settings), { ...fakes, logOutput: { write() {} } });
-  const schemas = schemasByRoute(production.get(ModulesContainer));
   const routes: Route[] = [];
-  const router = production.getHttpAdapter().getInstance();
-  router.addHook('onRoute', ({ method: methods, url, config }) => {
+  const collect = ({ method: methods, url, config }: RouteOptions) => {
+    const { allowed = [], rawBodyLimit } = config ?? {};
     for (const method of [methods].flat().filter((each) => each !== 'HEAD')) {
-      const name = `${method} ${url}`;
-      const { allowed = [], rawBodyLimit } = config ?? {};
-      routes.push({ name, method, url, allowed, rawBodyLimit, ...schemas.get(name) });
+      routes.push({ name: `${method} ${url}`, method, url, allowed, rawBodyLimit });
     }
-  });
+  };
+  // Fastify announces each new instance, so the hook is there before the very first route.
+  const watch = (message: unknown) =>
+    (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', collect);
+  subscribe('fastify.initialization', watch);
+  const production = await createServer(app.get(Settings), { ...fakes, logOutput: { write() {} } });
+  unsubscribe('fastify.initialization', watch);
   await production.init();
+  const schemas = schemasByRoute(production.get(ModulesContainer));
   await production.close();
 
   // Reads come first and deletions last, so that a walk finds each record still there.
   const turnOf = ({ method }: Route) => ['GET', 'PUT', 'POST', 'PATCH', 'DELETE'].indexOf(method);
-  return routes.sort((one, other) => turnOf(one) - turnOf(other));
+  return routes
+    .map((route) => ({ ...route, ...schemas.get(route.name) }))
+    .sort((one, other) => turnOf(one) - turnOf(other));
 }
 
 export const isOpenTo = (role: Role) => (route: Route) =>
