@@ -1,5 +1,4 @@
 import 'reflect-metadata';
-import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -26,9 +25,6 @@ export async function createServer(
     adapter,
     { logger: false, bodyParser: false, abortOnError: false },
   );
-  // The console loads only from its own origin, and Safari would upgrade even localhost to HTTPS.
-  const directives = { upgradeInsecureRequests: null };
-  await app.register(helmet, { contentSecurityPolicy: { directives } });
   await app.register(staticFiles, { serve: false });
 
   // A hook and not a Nest guard, because guards run only after the body has been read.

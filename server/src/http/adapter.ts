@@ -9,6 +9,7 @@ import {
 import type { Settings } from '../platform/settings';
 import { JSON_BODY_LIMIT, readBodies } from './bodies';
 import { sendError } from './error.filter';
+import { SECURITY_HEADERS } from './security-headers';
 
 export function createAdapter(settings: Settings, log: FastifyBaseLogger): FastifyAdapter {
   const requestTimeout = settings.requestTimeoutSeconds * 1000;
@@ -32,7 +33,10 @@ export function createAdapter(settings: Settings, log: FastifyBaseLogger): Fasti
   readBodies(fastify);
 
   fastify.addHook('onRequest', (request, reply, done) => {
-    reply.header('x-request-id', request.id).header('cache-control', 'no-store');
+    reply
+      .headers(SECURITY_HEADERS)
+      .header('x-request-id', request.id)
+      .header('cache-control', 'no-store');
     done();
   });
   // The route's pattern is logged and never the address, which can hold a token or a marker.
