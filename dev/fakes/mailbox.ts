@@ -11,7 +11,7 @@ export interface Mail {
 
 /** An SMTP server on loopback that keeps what it is sent and passes nothing on. */
 export class Mailbox {
-  /** While true, every connection is turned away, as in an outage. */
+  /** While true, every message is turned away, as in an outage. */
   isDown = false;
   /** Mail to these addresses is turned away. */
   readonly refused = new Set<string>();
@@ -20,7 +20,8 @@ export class Mailbox {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(this.isDown ? new Error('The mailbox is down') : null),
+    onMailFrom: (_address, _session, done) =>
+      done(this.isDown ? new Error('The mailbox is down') : null),
     onRcptTo: ({ address }, _session, done) =>
       done(this.refused.has(address) ? new Error(`No mailbox for ${address}`) : null),
     onData: (stream, { envelope }, done) => {

@@ -24,6 +24,11 @@ export class Mailer {
     this.transport = createTransport(
       {
         url: settings.smtpUrl,
+        // Connections are reused, and there is always room for another, so a code never queues.
+        pool: true,
+        maxConnections: Infinity,
+        maxRequeues: 1,
+        idleTimeout: SMTP_TIMEOUT_MS / 2,
         connectionTimeout: SMTP_TIMEOUT_MS,
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
@@ -37,5 +42,9 @@ export class Mailer {
       // A mail server's own words quote the address, which must reach neither a log nor the queue.
       throw new Error(`SMTP failed (${code}, ${responseCode ?? 'no reply'})`);
     });
+  }
+
+  close(): void {
+    this.transport.close();
   }
 }

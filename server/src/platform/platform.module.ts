@@ -31,10 +31,12 @@ export class PlatformModule implements OnApplicationShutdown {
   constructor(
     private readonly db: Database,
     private readonly jobs: Jobs,
+    private readonly mailer: Mailer,
   ) {}
 
   async onApplicationShutdown(): Promise<void> {
     await this.jobs.stop();
+    this.mailer.close();
     await this.db.$client.end();
   }
 }
