@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { MEDIA_PATH, MEDIA_RULES, type MediaKind } from '@rowan/core/content/media';
 import { fileTypeFromBuffer } from 'file-type';
-import { parseBuffer } from 'music-metadata';
 import { invalidField } from '../http/api-error';
 import type { MediaRow } from './media.tables';
 
@@ -10,6 +9,8 @@ export interface MediaFile extends MediaRow {
 }
 
 async function secondsOf(bytes: Buffer): Promise<number> {
+  // Loaded on first use, as it is large and few processes are ever sent a recording.
+  const { parseBuffer } = await import('music-metadata');
   const audio = await parseBuffer(bytes, undefined, { duration: true }).catch(() => null);
   const seconds = Math.ceil(audio?.format.duration ?? 0);
   // A damaged header can claim any length, but no recording lasts a second for each of its bytes.

@@ -4,7 +4,6 @@ import { reportFileName } from '@rowan/core/results/result-set';
 import { conflict, notFound } from '../http/api-error';
 import { KitReader } from '../kits/kit-reader.service';
 import { ProfileService } from '../profile/profile.service';
-import { renderReport } from './pdf/render-report';
 import { ResultsService } from './results.service';
 
 @Injectable()
@@ -23,6 +22,8 @@ export class PdfReportsService {
 
     const profile = await this.profiles.get(userId);
     const { answers } = await this.kits.get(userId, set.kitId);
+    // Loaded on first use, as PDFKit is large and a worker never needs it.
+    const { renderReport } = await import('./pdf/render-report');
     const pdf = await renderReport({ set, profile, answers, earlier: historyBefore(sets, set.id) });
     return new StreamableFile(pdf, {
       type: 'application/pdf',

@@ -1,12 +1,16 @@
 import { createRequire } from 'node:module';
 import { PLAIN_COLORS } from '@rowan/core/palette';
+import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 const { resolve } = createRequire(import.meta.url);
 
+/** Parsing a font takes longer than drawing a report. PDFKit takes a parsed one; its types lag. */
+const parseFont = (file: string): string => openSync(resolve(file)) as unknown as string;
+
 // Figtree, which the app uses, has no Vietnamese, Greek or Cyrillic letters for names.
-const REGULAR = resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
-const SEMIBOLD = resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+const REGULAR = parseFont('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+const SEMIBOLD = parseFont('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
 
 export const COLORS = PLAIN_COLORS.light;
 
