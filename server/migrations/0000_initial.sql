@@ -404,6 +404,7 @@ CREATE INDEX "audit_events_action_at_id_index" ON "audit_events" USING btree ("a
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "subscriptions_one_live_index" ON "subscriptions" USING btree ("user_id") WHERE "subscriptions"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "subscriptions_status_next_dispatch_index" ON "subscriptions" USING btree ("status","next_dispatch");--> statement-breakpoint
+CREATE INDEX "subscriptions_not_reminded_index" ON "subscriptions" USING btree ("next_dispatch") WHERE reminded_for is distinct from next_dispatch;--> statement-breakpoint
 CREATE INDEX "subscriptions_paused_until_index" ON "subscriptions" USING btree ("paused_until") WHERE "subscriptions"."paused_until" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_next_retry_index" ON "subscriptions" USING btree ("next_retry") WHERE "subscriptions"."next_retry" is not null;--> statement-breakpoint
 CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id");--> statement-breakpoint

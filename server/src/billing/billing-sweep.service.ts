@@ -19,13 +19,12 @@ import { users } from '../account/account.tables';
 import { Database } from '../database/database';
 import { type Job, Jobs } from '../jobs/jobs';
 import { Clock } from '../platform/clock';
-import { subscriptions } from './billing.tables';
+import { isNotReminded, subscriptions } from './billing.tables';
 import { isPending, quietSince } from './ledger.service';
 import { OrdersService } from './orders.service';
 import { payments } from './payments.tables';
 import { isRefundDue, RefundsService } from './refunds.service';
 import { RenewalsService } from './renewals.service';
-import { isNotReminded } from './subscription-records.service';
 import { SubscriptionService } from './subscription.service';
 
 const PAGE_SIZE = 1000;

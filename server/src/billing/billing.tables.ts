@@ -5,6 +5,8 @@ import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-
 import { owner } from '../account/account.tables';
 import { moment, sealed } from '../database/columns';
 
+export const isNotReminded = sql`reminded_for is distinct from next_dispatch`;
+
 export const subscriptions = pgTable(
   'subscriptions',
   {
@@ -31,6 +33,7 @@ export const subscriptions = pgTable(
       .on(table.userId)
       .where(sql`${table.status} <> 'cancelled'`),
     index().on(table.status, table.nextDispatch),
+    index('subscriptions_not_reminded_index').on(table.nextDispatch).where(isNotReminded),
     index()
       .on(table.pausedUntil)
       .where(sql`${table.pausedUntil} is not null`),

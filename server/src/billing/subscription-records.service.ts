@@ -10,7 +10,7 @@ import { users } from '../account/account.tables';
 import { type Executor, onlyRow, type Transaction } from '../database/database';
 import { Vault } from '../encryption/vault';
 import { Clock } from '../platform/clock';
-import { subscriptions } from './billing.tables';
+import { isNotReminded, subscriptions } from './billing.tables';
 
 export interface Payer {
   /** The customer has asked for their account to be deleted, so nothing may be charged. */
@@ -20,8 +20,6 @@ export interface Payer {
 export interface LockedSubscription extends Payer {
   subscription: Subscription;
 }
-
-export const isNotReminded = sql`${subscriptions.remindedFor} is distinct from ${subscriptions.nextDispatch}`;
 
 function scheduleOf(from: Schedule): Schedule {
   return {
