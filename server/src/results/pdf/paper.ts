@@ -1,12 +1,14 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { PLAIN_COLORS } from '@rowan/core/palette';
-import { openSync } from 'fontkit';
+import { create } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 const { resolve } = createRequire(import.meta.url);
 
 /** Parsing a font takes longer than drawing a report. PDFKit takes a parsed one; its types lag. */
-const parseFont = (file: string): string => openSync(resolve(file)) as unknown as string;
+const parseFont = (file: string): string =>
+  create(readFileSync(resolve(file))) as unknown as string;
 
 // Figtree, which the app uses, has no Vietnamese, Greek or Cyrillic letters for names.
 const REGULAR = parseFont('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
