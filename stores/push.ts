@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { toast } from '@/components/ui/toast';
 import { api } from '@/services/api';
 import type { PushPermission } from '@/services/pushService';
 import { services } from '@/services/services';
@@ -30,7 +31,9 @@ export function registerIfAllowed(): void {
 }
 
 export async function askForPush(): Promise<void> {
-  await services().push.askPermission();
+  await services()
+    .push.askPermission()
+    .catch(() => toast("Your phone couldn't turn on notifications.", 'caution'));
   registerIfAllowed();
 }
 

@@ -9,7 +9,7 @@ type When = CalendarDate | Instant | Date;
 const toDate = (when: When): Date => (typeof when === 'string' ? parseISO(when) : when);
 
 /** "Tue 12 Jan", or "Mon 12 Jan 2026" in any year but this one. */
-export function formatDay(when: When, now: Date = new Date()): string {
+export function formatDay(when: When, now: Date): string {
   const date = toDate(when);
   return format(date, date.getFullYear() === now.getFullYear() ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
@@ -20,7 +20,7 @@ export function formatTime(when: Instant | Date): string {
 }
 
 /** "Tue 12 Jan, 9:05am" */
-export function formatDayAndTime(when: Instant | Date, now: Date = new Date()): string {
+export function formatDayAndTime(when: Instant | Date, now: Date): string {
   return `${formatDay(when, now)}, ${formatTime(when)}`;
 }
 

@@ -168,7 +168,7 @@ describe('a booked visit', () => {
     await press(/Cardiff Sample Clinic/);
     await choose('1:00pm');
     await press('Move visit');
-    await screen.findByText('Your visit has moved');
+    await screen.findByText('Your visit has moved.');
 
     expect(await savedBooking()).toMatchObject({
       id: booking.id,

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { newCustomer } from '@/dev/harness/customers';
 import { dispatchKit } from '@/dev/harness/kits';
 import { orderKit } from '@/dev/harness/orders';
 import { signOut } from '@/services/auth';
+import { services } from '@/services/services';
 import { useCheckout } from '@/stores/checkout';
 import {
   goOffline,
@@ -78,6 +79,25 @@ describe('permission', () => {
     await press('Turn on notifications');
 
     expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+  });
+
+  test('that the phone fails to ask for is explained', async () => {
+    await openAsNewCustomer('/account/notifications');
+    jest.spyOn(services().push, 'askPermission').mockRejectedValueOnce(new Error('No activity'));
+
+    await press('Turn on notifications');
+
+    expect(await screen.findByText(/couldn't turn on notifications/)).toBeOnTheScreen();
+  });
+
+  test('whose settings will not open is explained', async () => {
+    system.permission.canAskAgain = false;
+    await openAsNewCustomer('/account/notifications');
+    jest.spyOn(Linking, 'openSettings').mockRejectedValueOnce(new Error('No activity'));
+
+    await press('Open phone settings');
+
+    expect(await screen.findByText(/couldn't open its settings/)).toBeOnTheScreen();
   });
 
   test("given in the phone's settings registers the phone on return", async () => {

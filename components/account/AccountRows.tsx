@@ -22,7 +22,11 @@ export function AccountRows(): ReactNode {
           onPress={opens('/subscription')}
         />
         <ListRow icon="cube-outline" title="Kits" onPress={opens('/account/kits')} />
-        <ListRow icon="card-outline" title="Payments" onPress={opens('/subscription/payments')} />
+        <ListRow
+          icon="card-outline"
+          title="Payment history"
+          onPress={opens('/subscription/payments')}
+        />
       </ListGroup>
       <ListGroup title="Settings">
         <ListRow

@@ -1,19 +1,15 @@
-import type { KitStatus } from '@rowan/core/kits/status';
 import { formatPence, toPence } from '@rowan/core/money';
 import type { ReactNode } from 'react';
+import { isUnderWay } from '@/components/kits/progress';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useSynced } from '@/hooks/useSynced';
 import { kitsStore } from '@/stores/kits';
 
-const NOT_UNDER_WAY: KitStatus[] = ['ordered', 'cancelled', 'rejected', 'released'];
-
 export function DeletionSteps({ purgeDay }: { purgeDay: string }): ReactNode {
   const kits = useSynced(kitsStore) ?? [];
-  const isTestUnderWay = kits.some(
-    ({ status, lostAt }) => !NOT_UNDER_WAY.includes(status) && !lostAt,
-  );
+  const isTestUnderWay = kits.some((kit) => isUnderWay(kit) && kit.status !== 'ordered');
   const owed = kits
     .filter(({ status }) => status === 'ordered')
     .reduce((sum, { priceGbp }) => sum + toPence(priceGbp), 0);

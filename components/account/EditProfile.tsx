@@ -11,7 +11,7 @@ import { SmokingField } from '@/components/profile/SmokingField';
 import { useProfileForm } from '@/components/profile/useProfileForm';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, hasUnsavedTyping } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -25,7 +25,7 @@ const CHECK_ANSWERS = 'Check the answers marked in red.';
 export function EditProfile({ profile }: { profile: Profile }): ReactNode {
   const form = useProfileForm(profile);
   const { control } = form;
-  const { errors, isDirty, isSubmitted, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { errors, isSubmitted } = form.formState;
 
   const save = form.handleSubmit((input) =>
     saveProfile(input).then(
@@ -60,7 +60,7 @@ export function EditProfile({ profile }: { profile: Profile }): ReactNode {
         <AlcoholField control={control} />
         <GoalsField control={control} />
       </Column>
-      <DiscardGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard when={hasUnsavedTyping(form.formState)} />
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function Confirmation({ subscription, kit }: PlacedOrder): ReactNode {
   const price = formatPounds(subscription.priceGbp);
   const footer = (
     <>
-      <Button label="Track my kit" onPress={() => router.replace(`/kits/${kit.id}`)} />
+      <Button label="Track your kit" onPress={() => router.replace(`/kits/${kit.id}`)} />
       <Button label="Done" variant="quiet" onPress={goBack} />
     </>
   );

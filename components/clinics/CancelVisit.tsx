@@ -18,7 +18,7 @@ export function CancelVisit({ booking }: { booking: ClinicBooking }): ReactNode 
   async function cancel(): Promise<void> {
     try {
       await cancelBooking(booking);
-      toast('Your visit is cancelled');
+      toast('Your visit is cancelled.');
     } catch (failure) {
       setError(messageOf(failure));
     }

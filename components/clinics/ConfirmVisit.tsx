@@ -33,7 +33,7 @@ export function ConfirmVisit({ kit, clinic, slotStart, onClose, onSlotGone }: Pr
       await takeSlot(kit, { clinicId: clinic.id, slotStart });
       onClose();
       router.dismissTo(`/kits/${kit.id}/booking`);
-      toast(replaced ? 'Your visit has moved' : 'Your visit is booked');
+      toast(replaced ? 'Your visit has moved.' : 'Your visit is booked.');
     } catch (failure) {
       const isGone = isRefusal(failure) && failure.code === 'slot_unavailable';
       if (!isGone) return setError(messageOf(failure));

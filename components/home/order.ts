@@ -23,17 +23,13 @@ export interface HomeFacts {
   plan: Plan | undefined;
 }
 
-function isResultNewerThan(days: number, { result, now }: HomeFacts): boolean {
-  return result !== null && wasToldWithin(days, result, now);
-}
-
 export function hasSameDayResult(facts: Pick<HomeFacts, 'result' | 'outstanding'>): boolean {
   return [facts.result, ...facts.outstanding].some(needsDoctorToday);
 }
 
 /** A result is no longer news once the customer has made a plan from it. */
-function isResultNews(facts: HomeFacts): boolean {
-  return isResultNewerThan(7, facts) && facts.plan?.sourceResultSetId !== facts.result?.id;
+function isResultNews({ result, plan, now }: HomeFacts): boolean {
+  return result !== null && wasToldWithin(7, result, now) && plan?.sourceResultSetId !== result.id;
 }
 
 /** The cards to show, with whatever most needs the customer first. Ticks never move a card. */
@@ -47,7 +43,7 @@ export function orderCards(facts: HomeFacts): HomeCard[] {
     ['outstanding', outstanding.some(needsDoctorToday)],
     ['payment', subscription?.status === 'payment_failed'],
     ['order', canOrder && hasPaymentAttempt],
-    ['result', result?.referral === 'soon' && isResultNewerThan(14, facts)],
+    ['result', result?.referral === 'soon' && wasToldWithin(14, result, now)],
     ['outstanding', outstanding.some((set) => wasToldWithin(14, set, now))],
     ['kit', hasKit && needsCustomer(kit)],
     ['result', isResultNews(facts)],

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { AddressFields } from '@/components/address/AddressFields';
 import { useAddressForm } from '@/components/address/useAddressForm';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, hasUnsavedTyping } from '@/components/ui/DiscardGuard';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -22,7 +22,7 @@ export function FreeKitForm({ kit }: { kit: Kit }): ReactNode {
   // Ordering uses the offer up a moment before this screen is left.
   const [offer] = useState(() => freeKitOffer(kit));
   const form = useAddressForm(useSynced(subscriptionStore)?.address ?? kit.address);
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { errors } = form.formState;
   if (!offer) return <Redirect href={`/kits/${kit.id}`} />;
 
   async function order(address: Address): Promise<void> {
@@ -43,13 +43,13 @@ export function FreeKitForm({ kit }: { kit: Kit }): ReactNode {
   return (
     <Screen title={`Free ${offer.kind}`} footer={footer}>
       <ListGroup footnote="Your subscription and its dates stay as they are.">
-        <ListRow title="Tests" description={listMarkers(offer.markerCodes)} />
+        <ListRow title="Markers" description={listMarkers(offer.markerCodes)} />
         <ListRow title="To pay" value="Nothing" />
       </ListGroup>
       <Section title="Where shall we send it?">
         <AddressFields form={form} />
       </Section>
-      <DiscardGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard when={hasUnsavedTyping(form.formState)} />
     </Screen>
   );
 }

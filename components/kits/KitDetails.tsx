@@ -10,7 +10,7 @@ export function KitDetails({ kit }: { kit: Kit }): ReactNode {
   return (
     <ListGroup title="This kit">
       <ListRow title="Kit ID" value={formatKitId(kit.id)} />
-      <ListRow title="Tests" description={listMarkers(kit.markerCodes)} />
+      <ListRow title="Markers" description={listMarkers(kit.markerCodes)} />
       <ListRow title="Delivery address" description={formatAddress(kit.address)} />
     </ListGroup>
   );

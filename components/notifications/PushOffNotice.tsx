@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { OPEN_PHONE_SETTINGS } from '@/components/navigation/openPhoneSettings';
 import { Notice } from '@/components/ui/Notice';
 import { askForPush, usePush } from '@/stores/push';
 
 const WAYS_TO_ALLOW = {
   askable: { label: 'Turn on notifications', onPress: askForPush },
-  blocked: { label: 'Open phone settings', onPress: () => Linking.openSettings() },
+  blocked: OPEN_PHONE_SETTINGS,
 };
 
 export function PushOffNotice(): ReactNode {

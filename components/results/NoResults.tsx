@@ -8,7 +8,7 @@ export function NoResults(): ReactNode {
   const kit = useSynced(kitsStore)?.find(({ status }) => status !== 'cancelled');
   const action = kit
     ? { label: 'Track your kit', onPress: () => router.push(`/kits/${kit.id}`) }
-    : { label: 'Choose what to test', onPress: () => router.push('/builder') };
+    : { label: 'Build your first test', onPress: () => router.push('/builder') };
 
   return (
     <EmptyState

@@ -4,7 +4,7 @@ import { AddressFields } from '@/components/address/AddressFields';
 import { useAddressForm } from '@/components/address/useAddressForm';
 import { goBack } from '@/components/navigation/goBack';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, hasUnsavedTyping } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,7 @@ import { showOnForm } from '@/utils/formErrors';
 
 export function ChangeAddress({ subscription }: { subscription: Subscription }): ReactNode {
   const form = useAddressForm(subscription.address);
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { errors } = form.formState;
 
   const save = form.handleSubmit((address) =>
     actOnSubscription(subscription.id, { action: 'change', address }).then(
@@ -39,7 +39,7 @@ export function ChangeAddress({ subscription }: { subscription: Subscription }):
         paid for still goes to the old address.
       </Text>
       <AddressFields form={form} />
-      <DiscardGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard when={hasUnsavedTyping(form.formState)} />
     </Screen>
   );
 }

@@ -1,7 +1,16 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
+import type { FieldValues, FormState } from 'react-hook-form';
 import { ConfirmSheet } from './ConfirmSheet';
+
+export function hasUnsavedTyping({
+  isDirty,
+  isSubmitting,
+  isSubmitSuccessful,
+}: Pick<FormState<FieldValues>, 'isDirty' | 'isSubmitting' | 'isSubmitSuccessful'>): boolean {
+  return isDirty && !isSubmitting && !isSubmitSuccessful;
+}
 
 /** Asks before a screen with unsaved typing is left. `when` must be false by the time a save leaves. */
 export function DiscardGuard({ when }: { when: boolean }): ReactNode {

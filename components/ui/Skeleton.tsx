@@ -10,8 +10,10 @@ import { RADII, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Card } from './Card';
 
+const CARD_COUNT = 3;
+
 /** Blank cards that hold the place of content on its way. */
-export function Skeleton({ cards = 3 }: { cards?: number }): ReactNode {
+export function Skeleton(): ReactNode {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   useEffect(
@@ -28,7 +30,7 @@ export function Skeleton({ cards = 3 }: { cards?: number }): ReactNode {
       aria-busy
       style={[styles.cards, pulse]}
     >
-      {Array.from({ length: cards }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index}>
           <View style={[styles.line, { width: '30%' }]} />
           <View style={[styles.line, { width: '65%', height: 22 }]} />

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { type FieldErrors, useForm } from 'react-hook-form';
 import { goBack } from '@/components/navigation/goBack';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DiscardGuard, hasUnsavedTyping } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
 import { now } from '@/services/clock';
@@ -30,7 +30,6 @@ export function LabelForm({ kit }: { kit: Kit }): ReactNode {
       answers: NO_ANSWERS,
     },
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
   async function save({ collectedAt, answers }: Label): Promise<void> {
     await markCollected(kit.id, collectedAt, answers);
@@ -44,7 +43,7 @@ export function LabelForm({ kit }: { kit: Kit }): ReactNode {
     >
       {!wasRecorded && <SampleFields kit={kit} form={form} />}
       <Questions kit={kit} control={form.control} />
-      <DiscardGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <DiscardGuard when={hasUnsavedTyping(form.formState)} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { kitIdSchema } from '@rowan/core/kits/kit-id';
 import { type BarcodeSettings, CameraView, useCameraPermissions } from 'expo-camera';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, Linking, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { OPEN_PHONE_SETTINGS } from '@/components/navigation/openPhoneSettings';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -38,7 +39,7 @@ export function Scanner({ onScan }: { onScan: (kitId: string) => void }): ReactN
       {state === 'refused' && (
         <Notice
           message="Rowan doesn't have permission to use the camera. You can type the kit ID instead."
-          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+          action={OPEN_PHONE_SETTINGS}
         />
       )}
       {state === 'broken' && (

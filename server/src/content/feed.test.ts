@@ -115,3 +115,10 @@ test.each([
     expect((await feedItem(customer, /winter vitamin D/)).caution).toEqual(caution);
   },
 );
+
+test('a later test of other markers brings back nothing that a same-day result hid', async () => {
+  const customer = await customerWith([{ vitamin_d: 420 }]);
+  const before = (await titlesFor(customer)).split('\n');
+  await releasedResult(customer, { hba1c: 35 });
+  expect((await titlesFor(customer)).split('\n').sort()).toEqual(before.sort());
+});
