@@ -59,7 +59,8 @@ export class Client {
     return this.succeed('DELETE', path, body);
   }
 
-  private async succeed<Body>(method: string, path: string, body?: unknown): Promise<Body> {
+  /** Gives the reply's body, and throws if the server refuses. */
+  async succeed<Body>(method: string, path: string, body?: unknown): Promise<Body> {
     const reply = await this.send<Body>(method, path, body);
     if (reply.status >= 400)
       throw new Error(`${method} ${path} gave ${reply.status}: ${JSON.stringify(reply.body)}`);
