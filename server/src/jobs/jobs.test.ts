@@ -62,3 +62,24 @@ test('a worker takes a job without being asked', async () => {
   await job.add(db, ['a']);
   await expect.poll(() => done, { timeout: 20_000 }).toEqual(['a']);
 });
+
+test('queueing a job behind a burst does not read the whole queue', async () => {
+  const { job } = recordingJob('burst');
+  const burst = Array.from({ length: 5_000 }, (_, index) => String(index));
+  const scanned = sql`select seq_tup_read from pg_stat_xact_user_tables where relname = '_private_jobs'`;
+  const readings = [];
+  await db.execute(sql`vacuum analyze graphile_worker._private_jobs`);
+
+  const rolledBack = db.transaction(async (tx) => {
+    // PostgreSQL settles on a plan after five uses.
+    for (const id of 'abcdefg') await job.add(tx, [id]);
+    await job.add(tx, burst);
+    readings.push((await tx.execute(scanned)).rows);
+    await job.add(tx, ['last']);
+    readings.push((await tx.execute(scanned)).rows);
+    tx.rollback();
+  });
+
+  await expect(rolledBack).rejects.toThrow('Rollback');
+  expect(readings[1]).toEqual(readings[0]);
+});

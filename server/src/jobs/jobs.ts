@@ -15,6 +15,7 @@ import { Settings } from '../platform/settings';
 import { Worker } from './worker';
 
 const CONCURRENT_JOBS = 4;
+const BURST = 500;
 // With at most five minutes between tries, a job outlasts an outage of about a week.
 const MOST_TRIES = 2_000;
 const LONGEST_WAIT = sql`interval '5 minutes'`;
@@ -62,6 +63,10 @@ export class Jobs {
               'job_key', ${name}::text || ':' || id))
             from unnest(${sql.param([...new Set(ids)])}::text[]) as id
           ), job_key_preserve_run_at => true)`);
+        // The queue is mostly empty, and plans made for an empty table read all of it for each job.
+        if (ids.length >= BURST) {
+          await db.execute(sql`analyze (skip_locked) graphile_worker._private_jobs`);
+        }
       },
     };
   }
