@@ -36,3 +36,5 @@ export function pointsAgainstBand() {
     return y > top + height ? 'below' : 'inside';
   });
 }
+
+export const findMarker = (name) => screen.findByRole('button', { name: new RegExp(`^${name}`) });

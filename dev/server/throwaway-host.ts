@@ -3,6 +3,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
 import { finished } from 'node:stream/promises';
+import { buildConsole } from '../console/build';
 import { startThrowawayServer } from './throwaway-server';
 
 const loans = new Map<Socket, Promise<void>>();
@@ -22,6 +23,7 @@ const host = createServer((borrower) => {
   });
   loans.set(borrower, loan);
 });
+await buildConsole();
 await once(host.listen(0, '127.0.0.1'), 'listening');
 process.send?.((host.address() as AddressInfo).port);
 
