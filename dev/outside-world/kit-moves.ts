@@ -47,7 +47,7 @@ const canBeSameDay = (kit: KitOutside): boolean =>
 export const KIT_MOVES: KitMove[] = [
   {
     label: 'Ship',
-    isOffered: ({ status, collection }) => status === 'ordered' && collection === 'home',
+    isOffered: ({ status }) => status === 'ordered',
     play: dispatchKit,
   },
   { label: 'Deliver', isOffered: ({ status }) => status === 'dispatched', play: deliverKit },
