@@ -10,16 +10,24 @@ export const resultsStore = createSyncedStore<ResultSet[]>({
   isLarge: true,
 });
 
-/** The newest ready result. It is cached apart, so that Home never waits on years of history. */
-export const latestResultStore = createSyncedStore<ResultSet | null>({
-  area: 'results',
-  name: 'latest-result',
-  load: () => api.get<ResultSet>('/results/latest').catch(nullIfNotFound),
-});
+interface CurrentResults {
+  newest: ResultSet | null;
+  /** Earlier results that still need a doctor. */
+  outstanding: ResultSet[];
+}
 
-/** Earlier results that still need a doctor, cached apart for the same reason. */
-export const outstandingResultsStore = createSyncedStore<ResultSet[]>({
+/**
+ * Cached apart from the history, so that Home never waits on years of it. The two parts load as
+ * one, so that an all-clear never shows without the earlier result that still stands.
+ */
+export const currentResultsStore = createSyncedStore<CurrentResults>({
   area: 'results',
-  name: 'outstanding-results',
-  load: () => api.get('/results/outstanding'),
+  name: 'current-results',
+  async load() {
+    const [newest, outstanding] = await Promise.all([
+      api.get<ResultSet>('/results/latest').catch(nullIfNotFound),
+      api.get<ResultSet[]>('/results/outstanding'),
+    ]);
+    return { newest, outstanding };
+  },
 });

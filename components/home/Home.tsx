@@ -7,7 +7,7 @@ import { useNow } from '@/services/clock';
 import { useCheckout } from '@/stores/checkout';
 import { kitsStore } from '@/stores/kits';
 import { plansStore } from '@/stores/plans';
-import { latestResultStore, outstandingResultsStore } from '@/stores/results';
+import { currentResultsStore } from '@/stores/results';
 import { subscriptionStore } from '@/stores/subscription';
 import { HomeCards } from './HomeCards';
 import { hasSameDayResult } from './order';
@@ -17,18 +17,17 @@ export function Home(): ReactNode {
   const now = useNow();
   const subscription = useSynced(subscriptionStore);
   const kits = useSynced(kitsStore);
-  const result = useSynced(latestResultStore);
-  const outstanding = useSynced(outstandingResultsStore);
+  const results = useSynced(currentResultsStore);
   const plans = useSynced(plansStore);
   const hasPaymentAttempt = useCheckout(({ attempt }) => Boolean(attempt));
 
   // Drawn as each arrived, the cards would change places under the customer's thumb.
   if (subscription === undefined) return <Awaiting store={subscriptionStore} />;
   if (kits === undefined) return <Awaiting store={kitsStore} />;
-  if (result === undefined) return <Awaiting store={latestResultStore} />;
-  if (outstanding === undefined) return <Awaiting store={outstandingResultsStore} />;
+  if (results === undefined) return <Awaiting store={currentResultsStore} />;
   if (plans === undefined) return <Awaiting store={plansStore} />;
 
+  const { newest: result, outstanding } = results;
   return (
     <>
       <HomeCards

@@ -4,18 +4,17 @@ import type { ReactNode } from 'react';
 import { Awaiting } from '@/components/ui/Awaiting';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useSynced } from '@/hooks/useSynced';
-import { latestResultStore, outstandingResultsStore } from '@/stores/results';
+import { currentResultsStore } from '@/stores/results';
 import { subscriptionStore } from '@/stores/subscription';
 import { DoctorFirst } from './DoctorFirst';
 
 export function NoPlan(): ReactNode {
-  const result = useSynced(latestResultStore);
-  const outstanding = useSynced(outstandingResultsStore) ?? [];
+  const results = useSynced(currentResultsStore);
   const hasNeverOrdered = useSynced(subscriptionStore) === null;
-  if (result === undefined) return <Awaiting store={latestResultStore} />;
-  if ([result, ...outstanding].some(needsDoctorToday)) return <DoctorFirst />;
+  if (results === undefined) return <Awaiting store={currentResultsStore} />;
+  if ([results.newest, ...results.outstanding].some(needsDoctorToday)) return <DoctorFirst />;
 
-  if (!result) {
+  if (!results.newest) {
     const build = { label: 'Build your first test', onPress: () => router.push('/builder') };
     return (
       <EmptyState

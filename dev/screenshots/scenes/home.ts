@@ -26,6 +26,10 @@ export const scenes: Scenes = {
     releasedResult(customer, { vitamin_d: 34, hba1c: 35, total_cholesterol: 4.4 }),
   ),
   'same-day': homeAfter((customer) => releasedResult(customer, { vitamin_d: 420 })),
+  'earlier-same-day': homeAfter(async (customer) => {
+    await releasedResult(customer, { vitamin_d: 420 });
+    await releasedResult(customer, { hba1c: 35 });
+  }),
   'payment-failed': homeAfter(async (customer) => {
     await orderKit(customer, { frequencyMonths: 1 });
     await setPayments(customer.world, { renewals: 'decline' });
