@@ -24,8 +24,8 @@ async function callerFor({ allowed }: Route): Promise<Client> {
 const isRefusal = ({ status, body }: Reply) =>
   status >= 400 && status < 500 && Boolean(body.code && body.message);
 
-// Any address under /console is the console's one page, which says for itself what it can't find.
-describe.each(routes.filter(({ url }) => url !== '/console/*'))('$method $url', (route) => {
+// The console's files take no input, and an unknown address there gives its one page.
+describe.each(routes.filter(({ url }) => !url.startsWith('/console/')))('$method $url', (route) => {
   const requests = requestsFor([route], samples);
   const first = requests[0]!;
   const damages = requests.filter(({ id }) => id === first.id).flatMap(damaged);
