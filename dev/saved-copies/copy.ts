@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { runMigrations as createJobQueue } from 'graphile-worker';
 import { Client } from 'pg';
 import { startFakes } from '../fakes/fakes';
 import { MovableClock } from '../fakes/movable-clock';
@@ -37,6 +38,7 @@ export async function serveAsSaved(databaseUrl: string): Promise<OpenCopy> {
 export async function openCopy(version: string): Promise<OpenCopy> {
   const dump = await readFile(pathIn(version, 'database.sql'), 'utf8');
   const { url, drop } = await createThrowawayDatabase();
+  await createJobQueue({ connectionString: url });
   const client = new Client(url);
   await client.connect();
   await client.query(dump).finally(() => client.end());

@@ -42,9 +42,25 @@ async function refuseEmptyTables(db: Database): Promise<void> {
   }
 }
 
-async function saveDatabase(version: string, databaseUrl: string): Promise<void> {
-  const { stdout } = await execa`pg_dump --inserts --no-owner --no-privileges ${databaseUrl}`;
-  await writeFile(pathIn(version, 'database.sql'), `${stdout}\n`.replace(NOT_PLAIN_SQL, ''));
+/** The queue's tables and functions are its library's to migrate, so only its jobs are saved. */
+async function queuedJobs(db: Database): Promise<string[]> {
+  const { rows } = await db.execute<{ statement: string }>(sql`
+    select format('SELECT graphile_worker.add_job(%L, %L, job_key => %L);', identifier, payload, key) as statement
+    from graphile_worker._private_jobs job join graphile_worker._private_tasks task on task.id = task_id
+    order by job.id`);
+  return rows.map(({ statement }) => statement);
+}
+
+async function saveDatabase(version: string, db: Database, databaseUrl: string): Promise<void> {
+  const options = [
+    '--inserts',
+    '--no-owner',
+    '--no-privileges',
+    '--exclude-schema=graphile_worker',
+  ];
+  const { stdout } = await execa`pg_dump ${options} ${databaseUrl}`;
+  const dump = [stdout, ...(await queuedJobs(db)), ''].join('\n');
+  await writeFile(pathIn(version, 'database.sql'), dump.replace(NOT_PLAIN_SQL, ''));
 }
 
 async function saveAnswers(version: string, databaseUrl: string, journey: Journey): Promise<void> {
@@ -79,7 +95,7 @@ try {
   await keepOneItem(db, journey);
   await refuseEmptyTables(db);
   await mkdir(pathIn(version), { recursive: true });
-  await saveDatabase(version, databaseUrl);
+  await saveDatabase(version, db, databaseUrl);
   await saveAnswers(version, databaseUrl, journey);
 } finally {
   await stop();
