@@ -37,6 +37,13 @@ test('a same-day result has no everyday reading beside it', async () => {
   expect(screen.queryByText('Picked for you')).toBeNull();
 });
 
+test('a same-day result says who to call without being opened', async () => {
+  const customer = await newCustomer(world);
+  await releasedResult(customer, { vitamin_d: 420 });
+  await openApp(customer);
+  expect(await screen.findByRole('button', { name: /Call NHS 111/ })).toBeVisible();
+});
+
 test('a clinic kit with no visit offers to book one', async () => {
   const customer = await newCustomer(world);
   await orderKit(customer, { collection: 'clinic' });
