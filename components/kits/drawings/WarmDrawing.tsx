@@ -15,7 +15,7 @@ export function WarmDrawing(): ReactNode {
     <Stage seconds={4} stillAt={0.45}>
       <Layer>
         <Path d={BOWL} fill={paper} />
-<Path d={WATER} fill={THINGS.water} fillOpacity={0.5} />
+        <Path d={WATER} fill={THINGS.water} fillOpacity={0.5} />
       </Layer>
       <Layer
         pivot={{ x: 120, y: 0 }}
@@ -25,7 +25,7 @@ export function WarmDrawing(): ReactNode {
       </Layer>
       <Layer>
         <Path d={WATER} fill={THINGS.water} fillOpacity={0.1} />
-<Path d={SURFACE} stroke={THINGS.white} strokeOpacity={0.8} strokeWidth={2.5} />
+        <Path d={SURFACE} stroke={THINGS.white} strokeOpacity={0.8} strokeWidth={2.5} />
         <Path d={`${BOWL}M22 82H32M208 82H218`} stroke={THINGS.edge} strokeWidth={3} />
         <Path d="M47 116Q52 146 70 160" stroke={THINGS.white} strokeOpacity={0.7} strokeWidth={4} />
       </Layer>

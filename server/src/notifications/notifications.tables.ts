@@ -23,7 +23,12 @@ export const notifications = pgTable(
     readAt: moment(),
     pushHeldUntil: moment(),
   },
-  (table) => [index().on(table.userId, table.position), index().on(table.pushHeldUntil).where(sql`${table.pushHeldUntil} is not null`)],
+  (table) => [
+    index().on(table.userId, table.position),
+    index()
+      .on(table.pushHeldUntil)
+      .where(sql`${table.pushHeldUntil} is not null`),
+  ],
 );
 
 /** A customer with no row has the defaults. */
