@@ -22,7 +22,7 @@ function watchLinks() {
 test('a result that is all in range says so, and offers a plan', async () => {
   await openNewestResult({ vitamin_d: 80 });
 
-  expect(screen.getByText(/^Every result is in range/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Every result in this test is in range/)).toBeOnTheScreen();
   expect(startPlan()).toBeOnTheScreen();
 });
 
@@ -49,7 +49,7 @@ test('there is no all-clear while a marker is not reported', async () => {
   await openNewestResult(PART_REJECTED);
 
   expect(screen.getByText(/isn't the full picture/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Every result is in range/)).toBeNull();
+  expect(screen.queryByText(/Every result in this test is in range/)).toBeNull();
 });
 
 test('a marker that is not reported gives its reason and a free repeat', async () => {

@@ -9,7 +9,7 @@ const HEADLINES = {
   routine: 'Book a routine appointment with your GP.',
   incomplete: "Part of your test has no result, so this isn't the full picture.",
   outside_range: 'Nothing is urgent, but there is something to look at.',
-  all_clear: 'Every result is in range, and none needs a doctor.',
+  all_clear: 'Every result in this test is in range, and none needs a doctor.',
 };
 
 export type VerdictKind = keyof typeof HEADLINES;
