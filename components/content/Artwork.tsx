@@ -1,11 +1,27 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTheme } from '@/hooks/useTheme';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { themedStyles } from '@/hooks/useTheme';
 import { uriOf, useDownloads } from '@/stores/downloads';
 
-/** Only decoration, so screen readers pass over it. */
-export function Artwork({ path, style }: { path: string; style: ImageProps['style'] }): ReactNode {
+/** Only decoration, so screen readers pass over it. A leaf shows until the picture covers it. */
+export function Artwork({ path, style }: { path: string; style: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
   const uri = useDownloads((downloads) => uriOf(path, downloads));
-  const backgroundColor = useTheme().colors.sunken;
-  return <Image source={{ uri }} style={[{ backgroundColor }, style]} />;
+  return (
+    <View style={[styles.frame, style]}>
+      <Icon name="leaf-outline" size={24} color="muted" />
+      <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+    </View>
+  );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
+}));
