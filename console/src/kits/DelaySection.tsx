@@ -76,7 +76,8 @@ export function DelaySection({ delay, kits }: { delay: Delay; kits: OverdueKit[]
           Waited: ({ hoursWaiting }) => formatWait(hoursWaiting),
           'Waiting on': ({ status }) => (status === 'awaiting_gp' ? 'A GP' : holder),
         }}
-        actions={canBeLost && markAsLost}
+        actions={(kit) => canBeLost && markAsLost(kit)}
+        layout="fixed"
       />
       {lostId && (
         <ConfirmModal

@@ -8,12 +8,21 @@ interface Props<Row> {
   /** Each column's heading, and what it shows of a row. */
   columns: Record<string, (row: Row) => ReactNode>;
   actions?(row: Row): ReactNode;
+  /** `fixed` gives equal columns, so that tables on one page line up. */
+  layout?: 'fixed';
 }
 
-export function DataTable<Row>({ label, rows, rowKey, columns, actions }: Props<Row>): ReactNode {
+export function DataTable<Row>({
+  label,
+  rows,
+  rowKey,
+  columns,
+  actions,
+  layout,
+}: Props<Row>): ReactNode {
   return (
     <Paper withBorder radius="lg" pos="relative" style={{ overflowX: 'auto' }}>
-      <Table aria-label={label}>
+      <Table aria-label={label} layout={layout}>
         <Table.Thead>
           <Table.Tr>
             {Object.keys(columns).map((heading) => (
