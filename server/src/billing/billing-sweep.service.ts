@@ -95,13 +95,12 @@ export class BillingSweep {
     let ids: string[] = [];
     do {
       const last = ids.at(-1);
-      const page = await this.db
-        .select({ id: sql<string>`${id}` })
-        .from(id.table)
-        .where(and(...conditions, last ? gt(id, last) : undefined))
-        .orderBy(id)
-        .limit(PAGE_SIZE);
-      ids = page.map((row) => row.id);
+      const isDue = and(...conditions, last ? gt(id, last) : undefined);
+      // Found first and sorted after, or PostgreSQL walks the whole table in the order of its ids.
+      const page = await this.db.execute<{ id: string }>(sql`
+        with due as materialized (select ${id} as id from ${id.table} where ${isDue})
+        select id from due order by id limit ${PAGE_SIZE}`);
+      ids = page.rows.map((row) => row.id);
       if (ids.length > 0) await job.add(this.db, ids);
     } while (ids.length === PAGE_SIZE);
   }
